@@ -1,0 +1,4 @@
+import { runCommand } from './command';
+import { writeFunctionsPackage } from './functionsPackage';
+
+runCommand(() => writeFunctionsPackage('functions/src/index.ts', 'dist/functions'));
