@@ -24,11 +24,15 @@ export function headlineOf(alert: Pick<Alert, 'type' | 'shipment_name'>): string
 /** The alert's value as a short phrase, the same on screen, in a push and in an export. */
 export function describeAlert(alert: Pick<Alert, 'type' | 'value' | 'temp_min' | 'temp_max'>, unit: TempUnit): string {
   const amount = Number(alert.value);
+  const beyond = (side: string, limit: number): string => {
+    const [value, shownLimit] = [amount, limit].map((celsius) => formatTemperature(celsius, unit));
+    return `${value}, ${value === shownLimit ? 'just ' : ''}${side} the ${shownLimit} limit`;
+  };
   switch (alert.type) {
     case 'temp_high':
-      return `${formatTemperature(amount, unit)}, above the ${formatTemperature(alert.temp_max, unit)} limit`;
+      return beyond('above', alert.temp_max);
     case 'temp_low':
-      return `${formatTemperature(amount, unit)}, below the ${formatTemperature(alert.temp_min, unit)} limit`;
+      return beyond('below', alert.temp_min);
     case 'security_open':
       return 'Light reached the tracker';
     case 'allowance_used':

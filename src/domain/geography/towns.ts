@@ -37,8 +37,8 @@ export class Towns {
     return `${km <= NEAR_KM ? 'Near' : `${formatNumber(km)} km from`} ${town.name}, ${town.country}`;
   }
 
-  /** The largest towns in view whose labels neither crowd each other nor run off the edge. */
-  labelsIn(view: Viewport): Town[] {
+  /** The largest towns in view whose labels neither crowd each other or the pins, nor run off the edge. */
+  labelsIn(view: Viewport, pins: readonly Position[]): Town[] {
     const centre = centreOf(view);
     const turns = Math.round(centre.lng / 360);
     const shifts = [turns - 1, turns, turns + 1].map((turn) => turn * 360);
@@ -46,7 +46,8 @@ export class Towns {
       this.index.range(view.west - shift, view.south, view.east - shift, view.north),
     );
 
-    const placed: { town: Town; x: number; y: number; reach: number }[] = [];
+    const labelled: Town[] = [];
+    const placed = pins.map((pin) => ({ ...pixelIn(view, pin), reach: 0 }));
     for (const id of Uint32Array.from(ids).sort()) {
       const town = nearestCopy(this.town(id), centre);
       const { x, y } = pixelIn(view, town);
@@ -56,9 +57,11 @@ export class Towns {
         (other) =>
           Math.abs(other.y - y) < LABEL.gapDown && Math.abs(other.x - x) < other.reach + reach + LABEL.gapAcross,
       );
-      if (inside && !crowded && placed.push({ town, x, y, reach }) === LABEL.most) break;
+      if (!inside || crowded) continue;
+      placed.push({ x, y, reach });
+      if (labelled.push(town) === LABEL.most) break;
     }
-    return placed.map(({ town }) => town);
+    return labelled;
   }
 
   private town(id: number): Town {

@@ -111,7 +111,7 @@ function marksOf(excursions: readonly Excursion[], x: ChartLayout['x'], plot: Bo
 function timeTicksOf(x: ChartLayout['x'], width: number): Tick[] {
   const room = Math.floor((width - MARGIN.left) / TIME_LABEL_WIDTH);
   const times = scaleTime(x.domain(), x.range())
-    .ticks(Math.max(2, room - 2))
+    .ticks(Math.max(2, room - 1))
     .map(Number);
   return times
     .filter((time, index) => index % Math.ceil(times.length / room) === 0 && x(time) < width - TIME_LABEL_WIDTH / 2.5)

@@ -1,0 +1,85 @@
+import { throttle } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import { SECOND, type Millis } from '../../domain/units/time';
+import type { OfflineCache } from './cache';
+import type { Source } from './source';
+
+const SAVE_EVERY = 2 * SECOND;
+
+export interface FeedState<Value> {
+  /** Undefined until the cache or the server has answered. */
+  value: Value | undefined;
+  updatedAt: Millis | null;
+  status: 'waiting' | 'live' | 'unreachable' | 'failed';
+  error?: unknown;
+}
+
+/** A source's latest value: cached first, then fresh. It listens only while someone is subscribed. */
+export class Feed<Value> {
+  private readonly store = createStore<FeedState<Value>>(() => ({
+    value: undefined,
+    updatedAt: null,
+    status: 'waiting',
+  }));
+  private subscribers = 0;
+  private stopListening?: () => void;
+
+  private readonly save = throttle((value: Value, savedAt: Millis) => {
+    if (this.source.forCache) void this.cache.write(this.source.key, { value: this.source.forCache(value), savedAt });
+  }, SAVE_EVERY);
+
+  constructor(
+    private readonly source: Source<Value>,
+    private readonly cache: OfflineCache,
+  ) {}
+
+  readonly getState = (): FeedState<Value> => this.store.getState();
+
+  readonly subscribe = (listener: (state: FeedState<Value>) => void): (() => void) => {
+    const unsubscribe = this.store.subscribe(listener);
+    if (this.subscribers++ === 0) {
+      this.restart();
+      if (this.source.forCache) void this.showCached();
+    }
+    return () => {
+      unsubscribe();
+      if (--this.subscribers > 0) return;
+      this.stopListening?.();
+      this.save.flush();
+      this.store.setState(this.store.getInitialState(), true);
+    };
+  };
+
+  readonly restart = (): void => {
+    this.stopListening?.();
+    if (this.getState().status === 'failed') this.store.setState({ status: 'waiting' });
+    this.stopListening = this.source.listen({
+      next: (value) => {
+        const updatedAt = Date.now();
+        this.store.setState({ value, updatedAt, status: 'live' });
+        this.save(value, updatedAt);
+      },
+      unconfirmed: () => this.store.setState({ status: 'unreachable' }),
+      error: (error) => this.store.setState({ status: 'failed', error }),
+    });
+  };
+
+  private async showCached(): Promise<void> {
+    const cached = await this.cache.read<Value>(this.source.key);
+    const stillWanted = this.subscribers > 0 && this.getState().value === undefined;
+    if (cached && stillWanted) this.store.setState({ value: cached.value, updatedAt: cached.savedAt });
+  }
+}
+
+/** One user's feeds, so that screens which follow the same source share it. */
+export class Feeds {
+  private readonly byKey = new Map<string, unknown>();
+
+  constructor(private readonly cache: OfflineCache) {}
+
+  of<Value>(source: Source<Value>): Feed<Value> {
+    const key = `${source.key} ${source.variant}`;
+    if (!this.byKey.has(key)) this.byKey.set(key, new Feed(source, this.cache));
+    return this.byKey.get(key) as Feed<Value>;
+  }
+}
