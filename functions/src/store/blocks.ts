@@ -6,11 +6,9 @@ import { documentRef, queryOf, readAll } from './documents';
 
 export function openLog(db: Firestore, tracker: Tracker): ReadingLog {
   const { org_id, serial } = tracker;
-  return new ReadingLog(tracker, {
-    between: (firstDay, lastDay) =>
-      readAll<ReadingBlock>(queryOf(db, 'blocksBetween', org_id, serial, firstDay, lastDay)),
-    lastBefore: (day) => readAll<ReadingBlock>(queryOf(db, 'blocksBefore', org_id, serial, day).limit(1)),
-  });
+  return new ReadingLog(tracker, (firstDay, lastDay) =>
+    readAll<ReadingBlock>(queryOf(db, 'blocksBetween', org_id, serial, firstDay, lastDay)),
+  );
 }
 
 export function stageBlocks(db: Firestore, batch: WriteBatch, { org_id, serial }: Tracker, log: ReadingLog): void {

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { lineOfText } from '../text/line';
+import { lineOfText } from '../text/schemas';
 import { ROLES } from './roles';
 
 export const WRONG_CREDENTIALS = 'Incorrect user ID or password';

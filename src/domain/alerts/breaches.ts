@@ -50,7 +50,7 @@ export interface Evidence {
   suspended: boolean;
   /** The values that the rules have not seen yet, in time order. */
   fresh: readonly Reading[];
-  /** The trip's stored readings from just before the oldest late one. */
+  /** The trip's stored readings, from far enough before the oldest late one. */
   neighbours: readonly StoredReading[];
 }
 

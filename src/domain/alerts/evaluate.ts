@@ -1,7 +1,7 @@
 import { MINUTE, type Millis } from '../units/time';
 import type { Finding } from './alert';
 import { judgeAllowance } from './allowance';
-import { BREACH_RULES, hasLateValue, judgeBreaches, type Evidence } from './breaches';
+import { BREACH_RULES, judgeBreaches, type Evidence } from './breaches';
 import { findArrival, findDeparture } from './geofences';
 import { judgeSensor } from './sensorFault';
 import type { AlertState } from './state';
@@ -13,10 +13,6 @@ export interface Evaluation {
   arrived_at: Millis | null;
   /** The `alerted` bits to set, by reading time. */
   alertedBits: Map<Millis, number>;
-}
-
-export function needsNeighbours(state: AlertState, evidence: Pick<Evidence, 'plan' | 'fresh'>): boolean {
-  return BREACH_RULES.some((rule) => hasLateValue(rule, state.breaches[rule.type], evidence));
 }
 
 /** Every alert rule that readings can trigger. Under suspension a rule can re-arm, but never counts as fired. */

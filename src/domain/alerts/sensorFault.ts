@@ -3,6 +3,9 @@ import type { Finding } from './alert';
 import type { Evidence } from './breaches';
 import type { AlertState } from './state';
 
+// A gap of barely the limit can fall between two sweeps, and so must not hide a dead sensor too.
+const CERTAIN_SILENCE = 1.5;
+
 interface SensorOutcome extends Pick<AlertState, 'heard_at' | 'blind_since'> {
   fired: boolean;
   findings: Finding[];
@@ -23,6 +26,7 @@ export function judgeSensor(state: AlertState, { plan, fresh, suspended }: Evide
       }
     } else if (at > heard_at) {
       // A silence before this reading is the offline rule's matter, and says nothing of the sensor.
+      if (at - heard_at > CERTAIN_SILENCE * limit) blind_since = at;
       blind_since ??= at - heard_at < limit ? heard_at : at;
       if (!fired && !suspended && at - blind_since >= limit) {
         findings.push({ type: 'sensor_fault', value: String(plan.offline_limit_min), raised_at: at });

@@ -1,3 +1,4 @@
+import { paragraph } from '../text/schemas';
 import * as z from 'zod/mini';
 import { OUTCOMES } from '../reports/decision';
 import { VERDICTS } from '../reports/verdict';
@@ -10,9 +11,7 @@ export const MAX_NOTE_LENGTH = 500;
 
 export const documentIdSchema = z.string().check(z.regex(/^[A-Za-z0-9-]{1,64}$/));
 
-const note = z.nullable(
-  z.string().check(z.trim(), z.maxLength(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`)),
-);
+const note = z.nullable(paragraph(MAX_NOTE_LENGTH));
 const onTrip = { serial: serialSchema, trip_id: documentIdSchema };
 
 /** What an operator can ask for in a change document. */

@@ -10,11 +10,8 @@ const MOST_RUNS = 48;
 
 type StoredDay = Pick<ReadingBlock, 'day' | 'runs'>;
 
-/** Where one tracker's blocks are kept. */
-export interface BlockArchive {
-  between(firstDay: number, lastDay: number): Promise<StoredDay[]>;
-  lastBefore(day: number): Promise<StoredDay[]>;
-}
+/** Reads one tracker's blocks from the first day to the last. */
+type BlockArchive = (firstDay: number, lastDay: number) => Promise<StoredDay[]>;
 
 export interface BlockWrite {
   day: number;
@@ -53,17 +50,10 @@ export class ReadingLog {
   /** The readings from `from` to `to`, with those put since the log was opened. */
   async read(from: Millis, to: Millis = Infinity): Promise<StoredReading[]> {
     await this.load(from, to);
-    return this.held(from, to);
-  }
-
-  /** The readings from the stored day before that of `time` onwards, but none before `from`. */
-  async readAround(time: Millis, from: Millis): Promise<StoredReading[]> {
-    const [earlier] = await Promise.all([
-      dayOf(from) < dayOf(time) ? this.archive.lastBefore(dayOf(time)) : [],
-      this.load(time, Infinity),
-    ]);
-    this.absorb(earlier);
-    return this.held(from, Infinity);
+    return [...this.days.values()]
+      .flatMap((day) => [...day.readings.values()])
+      .filter(({ recorded_at }) => recorded_at >= from && recorded_at <= to)
+      .sort(byRecordedAt);
   }
 
   at(time: Millis): StoredReading | undefined {
@@ -110,24 +100,14 @@ export class ReadingLog {
 
   private async load(from: Millis, to: Millis): Promise<void> {
     const lastDay = Math.min(dayOf(to), this.newestDay);
-    if (dayOf(from) <= lastDay) this.absorb(await this.archive.between(dayOf(from), lastDay));
-  }
-
-  private absorb(blocks: readonly StoredDay[]): void {
-    for (const block of blocks) {
+    if (dayOf(from) > lastDay) return;
+    for (const block of await this.archive(dayOf(from), lastDay)) {
       const day = this.open(block.day);
       day.unread = { readings: 0, runs: 0 };
       for (const reading of unpackBlocks([block])) {
         if (!day.readings.has(reading.recorded_at)) day.readings.set(reading.recorded_at, reading);
       }
     }
-  }
-
-  private held(from: Millis, to: Millis): StoredReading[] {
-    return [...this.days.values()]
-      .flatMap((day) => [...day.readings.values()])
-      .filter(({ recorded_at }) => recorded_at >= from && recorded_at <= to)
-      .sort(byRecordedAt);
   }
 
   private open(dayNumber: number): OpenDay {

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { lineOfText } from '../text/line';
+import { lineOfText } from '../text/schemas';
 import { serialSchema } from '../trackers/serial';
 import type { Millis } from '../units/time';
 

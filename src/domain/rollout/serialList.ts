@@ -16,6 +16,9 @@ const ROUNDED_BY_SPREADSHEET = /\b\d[.,]\d+E\+?\d+\b/gi;
 const ROUNDED_REASON = 'A spreadsheet has rounded this number. Format the column as text and copy it again';
 const WORD_REASON = 'This looks like a word. If it is a serial, type it in capitals';
 const SPACING_REASON = 'The spaces leave it unclear what the serial is. Put each serial on a line of its own';
+const DATE = /^(\d{4}-\d\d-\d\d|\d\d?-(\d\d|[a-z]{3})-\d{4})(T|\s|$)/i;
+// Hexadecimal in even groups, as device EUIs are printed, or a short prefix before a number.
+const GROUPED = /^(([\dA-F]{2}\s){7}[\dA-F]{2}|([\dA-F]{4}\s){3}[\dA-F]{4}|[A-Z]{1,3}\s\d+)$/i;
 const LIST_MARK = /^\s*(?:[>*•·]+|\d{1,4}[.)](?=\s))\s*/;
 const SEPARATOR = /[\r\n\t,;|，、；"“”‘’'<>[\]=]+/;
 
@@ -46,5 +49,6 @@ function candidatesIn(cell: string): string[] {
 
 function doubtAbout(text: string): string | null {
   if (!/\d/.test(text)) return /[a-z\s]/.test(text) ? WORD_REASON : null;
-  return /\s/.test(text) && /(^|\s)[a-z]{5,}/i.test(text) ? SPACING_REASON : null;
+  if (DATE.test(text)) return 'This looks like a date';
+  return /\s/.test(text) && !GROUPED.test(text) && !text.includes('(21)') ? SPACING_REASON : null;
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Place } from '../geography/position';
-import { lineOfText } from '../text/line';
+import { lineOfText } from '../text/schemas';
 import type { Millis } from '../units/time';
 
 export const SHIPMENT_DEFAULTS = {

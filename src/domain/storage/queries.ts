@@ -1,19 +1,21 @@
-export type CollectionName =
-  | 'organisations'
-  | 'users'
-  | 'trackers'
-  | 'shipments'
-  | 'trips'
-  | 'readings'
-  | 'alerts'
-  | 'changes'
-  | 'templates'
-  | 'retiredTrackers'
-  | 'deliveries'
-  | 'ingestKeys'
-  | 'webhooks'
-  | 'signInAttempts'
-  | 'rateLimits';
+export const COLLECTIONS = [
+  'organisations',
+  'users',
+  'trackers',
+  'shipments',
+  'trips',
+  'readings',
+  'alerts',
+  'changes',
+  'templates',
+  'retiredTrackers',
+  'deliveries',
+  'ingestKeys',
+  'webhooks',
+  'signInAttempts',
+  'rateLimits',
+] as const;
+export type CollectionName = (typeof COLLECTIONS)[number];
 
 type Filter = readonly [field: string, operator: '==' | '<' | '<=' | '>=' | 'in' | 'array-contains'];
 
@@ -42,7 +44,6 @@ export const QUERIES = {
     filters: [org, tracker, ['day', '>='], ['day', '<=']],
     order: ['day', 'asc'],
   },
-  blocksBefore: { collection: 'readings', filters: [org, tracker, ['day', '<']], order: ['day', 'desc'] },
   tripsOfOrg: { ...newestTrips, filters: [org, deleted] },
   tripsWithTerm: { ...newestTrips, filters: [org, deleted, ['search_terms', 'array-contains']] },
   tripsOfTracker: { ...newestTrips, filters: [org, deleted, tracker] },

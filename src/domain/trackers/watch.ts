@@ -1,9 +1,9 @@
 import { min } from 'd3-array';
 import type { Finding } from '../alerts/alert';
-import { evaluateAlerts, needsNeighbours } from '../alerts/evaluate';
+import { evaluateAlerts } from '../alerts/evaluate';
+import { neighboursOf } from '../alerts/neighbours';
 import type { ReadingLog } from '../readings/log';
-import { without } from '../readings/merge';
-import type { Reading, StoredReading } from '../readings/reading';
+import type { Reading } from '../readings/reading';
 import { tripCovers } from '../trips/trip';
 import type { Millis } from '../units/time';
 import { rememberRecent } from './recent';
@@ -37,14 +37,4 @@ export async function watchReadings(
     recent: rememberRecent(trip.recent, fresh),
   };
   return { tracker: { ...tracker, trip: watchedTrip }, findings };
-}
-
-async function neighboursOf(fresh: readonly Reading[], trip: CurrentTrip, log: ReadingLog): Promise<StoredReading[]> {
-  const oldest = fresh[0];
-  if (!oldest || !needsNeighbours(trip.alert_state, { plan: trip.shipment, fresh })) return [];
-  const held = await (trip.shipment.allowance_min === null
-    ? log.readAround(oldest.recorded_at, trip.started_at)
-    : log.read(trip.started_at));
-  const freshByTime = new Map(fresh.map((reading) => [reading.recorded_at, reading]));
-  return held.map((reading) => without(reading, freshByTime.get(reading.recorded_at)));
 }
