@@ -137,6 +137,8 @@ service cloud.firestore {
           && isAction(change.action);
       }
 
+      // The app listens for the answer before it has written the request.
+      allow get: if resource == null && isOperator(profile().org_id);
       allow read: if isAdmin(resource.data.org_id)
         || (isMember(resource.data.org_id) && resource.data.audience == 'members');
       allow create: if id.matches('[A-Za-z0-9-]{1,64}') && isOwnRequest(request.resource.data);

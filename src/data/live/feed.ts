@@ -37,16 +37,16 @@ export class Feed<Value> {
 
   readonly subscribe = (listener: (state: FeedState<Value>) => void): (() => void) => {
     const unsubscribe = this.store.subscribe(listener);
-    if (this.subscribers++ === 0) {
+    this.subscribers += 1;
+    if (!this.stopListening) {
       this.restart();
       if (this.source.forCache) void this.showCached();
     }
     return () => {
       unsubscribe();
-      if (--this.subscribers > 0) return;
-      this.stopListening?.();
-      this.save.flush();
-      this.store.setState(this.store.getInitialState(), true);
+      this.subscribers -= 1;
+      // One view may replace another that followed the same source.
+      queueMicrotask(() => this.stopIfUnused());
     };
   };
 
@@ -63,6 +63,14 @@ export class Feed<Value> {
       error: (error) => this.store.setState({ status: 'failed', error }),
     });
   };
+
+  private stopIfUnused(): void {
+    if (this.subscribers > 0) return;
+    this.stopListening?.();
+    this.stopListening = undefined;
+    this.save.flush();
+    this.store.setState(this.store.getInitialState(), true);
+  }
 
   private async showCached(): Promise<void> {
     const cached = await this.cache.read<Value>(this.source.key);

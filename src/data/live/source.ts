@@ -37,6 +37,7 @@ export function firstHundred<Item>({ items, hasMore }: Page<Item>): Page<Item> {
 export function firstValue<Value>(
   listen: Listen<Value>,
   isWanted: (value: Value) => boolean = () => true,
+  giveUp?: AbortSignal,
 ): Promise<Value> {
   return new Promise((resolve, reject) => {
     const stop = listen({
@@ -48,5 +49,6 @@ export function firstValue<Value>(
       unconfirmed: () => undefined,
       error: reject,
     });
+    giveUp?.addEventListener('abort', stop);
   });
 }

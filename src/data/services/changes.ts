@@ -27,11 +27,13 @@ export async function submitChange({ db, uid, orgId }: Member, action: Action): 
     status: 'pending',
     action,
   };
-  await setDoc(ref, request);
-  const answer = await firstValue(
-    listenToDocument<Change>(db, 'changes', ref.id),
-    (change) => change !== null && change.status !== 'pending',
-  );
+  const isSettled = (change: Change | null): boolean => change !== null && change.status !== 'pending';
+  const listening = new AbortController();
+  // Listening starts first, so that the answer needs no round trip of its own.
+  const [answer] = await Promise.all([
+    firstValue(listenToDocument<Change>(db, 'changes', ref.id), isSettled, listening.signal),
+    setDoc(ref, request),
+  ]).finally(() => listening.abort());
   if (answer?.status === 'refused') throw new Problem(answer.reason ?? 'The change was refused', answer.field);
   return ref.id;
 }

@@ -38,10 +38,10 @@ export function explainVerdict({ verdict, figures }: Assessment, shipment: Limit
   if (verdict === 'within_limits') return `Every reading was within ${range}, with no gap of over an hour.`;
   if (figures.excursions === 0) return `${gaps} What was recorded was within ${range}.`;
 
-  const times = figures.excursions === 1 ? 'once' : countOf(figures.excursions, 'time');
+  const times = figures.excursions > 1 ? ` in ${countOf(figures.excursions, 'excursion')}` : '';
   const extent =
     figures.minutes_out_of_range > 0
-      ? `${times}, for ${formatMinutes(figures.minutes_out_of_range)} in all`
+      ? `for ${formatMinutes(figures.minutes_out_of_range)}${times}`
       : 'at its first reading';
   const allowance =
     shipment.allowance_min === null

@@ -42,8 +42,8 @@ export function AlertCard({ alert, onNote, onPress }: Props): ReactNode {
         </Row>
         <Text variant="small">{describeAlert(alert, unit)}</Text>
         {onPress && (
-          <Text variant="note" tone="secondary">
-            {alert.shipment_name} · {alert.tracker_id}
+          <Text variant="note" tone="secondary" numberOfLines={2}>
+            {alert.tracker_id} · {alert.shipment_name}
           </Text>
         )}
       </Column>

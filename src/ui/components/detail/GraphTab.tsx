@@ -31,6 +31,11 @@ export function GraphTab({ trip, trace }: { trip: TripOutline; trace: Trace }): 
     );
   return (
     <Scroll contentContainerStyle={styles.content}>
+      <Row style={styles.windows}>
+        {Object.entries(WINDOWS).map(([label, length]) => (
+          <Chip key={label} label={label} chosen={length === window} onPress={() => setWindow(length)} />
+        ))}
+      </Row>
       <Card style={styles.chart}>
         {lines.length > 0 ? (
           <TemperatureChart key={window} lines={lines} span={span} range={trip.shipment} excursions={NO_MARKS} />
@@ -38,11 +43,6 @@ export function GraphTab({ trip, trace }: { trip: TripOutline; trace: Trace }): 
           <EmptyState icon={ChartLineIcon} title="No readings in this period" />
         )}
       </Card>
-      <Row style={styles.windows}>
-        {Object.entries(WINDOWS).map(([label, length]) => (
-          <Chip key={label} label={label} chosen={length === window} onPress={() => setWindow(length)} />
-        ))}
-      </Row>
       <Text variant="note" tone="muted" centred>
         Touch the graph to read a value.
       </Text>

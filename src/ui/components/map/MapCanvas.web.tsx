@@ -28,6 +28,7 @@ export function MapCanvas({ frame, tileAddress, markers, lines, fences, onMoved,
       zoomControl: false,
       attributionControl: false,
       zoomAnimation: false,
+      fadeAnimation: false,
       zoomSnap: 0.25,
       maxZoom: CLOSEST_ZOOM,
     });

@@ -1,3 +1,4 @@
+import { useDialog } from '../../hooks/useDialog';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -31,6 +32,7 @@ export function Sheet({ title, onClose, tall, sticky, children }: Props): ReactN
       navigationBarTranslucent
       animationType={useReducedMotion() ? 'none' : 'fade'}
       aria-label={title}
+      aria-hidden={useDialog(({ asked }) => asked !== null)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + SPACE.xl }]}>

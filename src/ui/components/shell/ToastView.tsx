@@ -7,6 +7,9 @@ import { Touchable } from '../../primitives/Touchable';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { makeStyles } from '../../theme/useTheme';
 
+// A toast starts below the header, so that it never covers Back.
+const HEADER_HEIGHT = 56;
+
 export function ToastView(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -17,7 +20,7 @@ export function ToastView(): ReactNode {
     toast.onPress?.();
   };
   return (
-    <Animated.View role="alert" entering={FadeInUp.duration(120)} style={[styles.anchor, { top }]}>
+    <Animated.View role="alert" entering={FadeInUp.duration(120)} style={[styles.anchor, { top: top + HEADER_HEIGHT }]}>
       <Touchable onPress={press} style={styles.toast}>
         <Summary icon={toast.icon} tone={toast.tone} title={toast.title} subtitle={toast.body} />
       </Touchable>

@@ -1,3 +1,4 @@
+import { Section } from '../../primitives/Section';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { HOUR, MINUTE } from '../../../domain/units/time';

@@ -1,3 +1,4 @@
+import { useEarlierPlaces } from '../../hooks/usePlaces';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { FoundPlace } from '../../../domain/geography/placeSearch';
@@ -20,6 +21,7 @@ export function PinPicker({
   onChoose: (place: FoundPlace) => void;
 }): ReactNode {
   const towns = useTowns();
+  const earlier = useEarlierPlaces('');
   const [pin, setPin] = useState<Position | null>(null);
   const [name, setName] = useState('');
   const suggested = pin ? (towns?.describe(pin) ?? formatPosition(pin)) : '';
@@ -37,7 +39,7 @@ export function PinPicker({
   return (
     <Column fill gap="md" style={styles.picker}>
       <MapCard
-        whole={boundsAround(near ? [near] : [], 6)}
+        whole={boundsAround(near ? [near] : earlier, 6)}
         markersIn={() => markers}
         onPress={setPin}
         inWords="Type coordinates instead"
