@@ -71,16 +71,14 @@ async function withChanges() {
   const world = await withoutTriggers();
   const { db } = world.direct;
   const ask = (action, madeAt = Date.now()) =>
-    db
-      .collection('changes')
-      .add({
-        org_id: world.org.id,
-        author_id: world.org.operator.id,
-        created_at: Timestamp.fromMillis(madeAt),
-        audience: 'members',
-        status: 'pending',
-        action,
-      });
+    db.collection('changes').add({
+      org_id: world.org.id,
+      author_id: world.org.operator.id,
+      created_at: Timestamp.fromMillis(madeAt),
+      audience: 'members',
+      status: 'pending',
+      action,
+    });
   const settle = (change) => settleChange(world.direct, change.id).then(async () => (await change.get()).data());
 
   /** Lets `other` commit between the next writer's read and its commit. */
