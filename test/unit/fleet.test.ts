@@ -4,11 +4,13 @@ import { outlookOf } from '../../src/domain/lookAhead/outlook';
 import { describeOutlook } from '../../src/domain/lookAhead/wording';
 import { conditionOf, describeCondition } from '../../src/domain/trackers/condition';
 import { countByFilter, searchTrackers } from '../../src/domain/trackers/filters';
-import { mostUrgentFirst } from '../../src/domain/trackers/ranking';
+import { createRanker } from '../../src/domain/trackers/ranking';
 import { newTracker } from '../../src/domain/trackers/tracker';
 import { narrowestTerm, searchTermsOf, tripMatches } from '../../src/domain/trips/search';
 import { everyTenMinutes, memoryTracker, minute, plan, reading } from '../support/memoryTracker';
 import { BERLIN, northOf } from '../support/places';
+
+const rankTrackers = createRanker();
 
 async function trackerWith(readings, fields = {}, serial = undefined) {
   const load = await memoryTracker(fields, serial);
@@ -27,7 +29,7 @@ describe('the list', () => {
       await trackerWith([reading(30, 9), reading(70, 9)], { alert_delay_min: 120 }),
       await trackerWith([reading(70, 1)]),
     ];
-    const ranked = mostUrgentFirst(trackers, minute(70));
+    const ranked = rankTrackers(trackers, minute(70));
     expect(ranked.map(({ condition }) => describeCondition(condition, minute(70)))).toEqual([
       'Too cold',
       'Too warm for 40 min',
@@ -49,6 +51,14 @@ describe('the list', () => {
     });
   });
 
+  test('keeps an unchanged tracker’s entry when another ranker runs with a different time', () => {
+    const trackers = [newTracker('IDLE0001', 'org')];
+    const [expectedEntry] = rankTrackers(trackers, minute(0));
+    const rankForCache = createRanker();
+    rankForCache(trackers, minute(1));
+    expect(rankTrackers(trackers, minute(0))[0]).toBe(expectedEntry);
+  });
+
   test('never calls an old temperature in range', async () => {
     const atSea = await trackerWith([reading(0, 5)], { offline_limit_min: 600 });
     expect([60, 61, 600].map((at) => conditionOf(atSea, minute(at)).kind)).toEqual(['in_range', 'waiting', 'silent']);
@@ -58,7 +68,7 @@ describe('the list', () => {
     '"%s" finds the tracker and its trip',
     async (typed) => {
       const fields = { name: 'Ärzte & Söhne 冷蔵ワクチン', reference: 'LOT7731' };
-      const ranked = mostUrgentFirst(
+      const ranked = rankTrackers(
         [await trackerWith([reading(0, 5)], fields), newTracker('XYZ99999', 'org')],
         minute(0),
       );

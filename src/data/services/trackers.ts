@@ -1,12 +1,14 @@
 import { fromTrackerDocument, type TrackerDocument } from '../../domain/trackers/document';
-import { mostUrgentFirst } from '../../domain/trackers/ranking';
+import { createRanker } from '../../domain/trackers/ranking';
 import { MAX_TRACKERS_PER_ORG, type Tracker } from '../../domain/trackers/tracker';
+import { MINUTE } from '../../domain/units/time';
 import type { Member } from '../firebase/client';
 import { listenToQuery } from '../firebase/listen';
 import { queryOf } from '../firebase/queries';
 import type { Source } from '../live/source';
 
-const MOST_CACHED = 600;
+const MAX_CACHED_TRACKERS = 600;
+const rankTrackers = createRanker();
 
 export interface Fleet {
   trackers: Tracker[];
@@ -22,14 +24,14 @@ export function fleet({ db, orgId }: Member): Source<Fleet> {
       (trackers: Tracker[]) => ({ trackers, total: trackers.length }),
       (data) => fromTrackerDocument(data as TrackerDocument),
     ),
-    forCache: ({ trackers, total }) => ({
-      trackers:
-        total > MOST_CACHED
-          ? mostUrgentFirst(trackers, Date.now())
-              .slice(0, MOST_CACHED)
-              .map(({ tracker }) => tracker)
-          : trackers,
-      total,
-    }),
+    forCache: truncateForCache,
   };
+}
+
+function truncateForCache({ trackers, total }: Fleet): Fleet {
+  if (total <= MAX_CACHED_TRACKERS) return { trackers, total };
+  // Rounding lets every cache write within one minute reuse the memoised entries.
+  const minuteStart = Math.floor(Date.now() / MINUTE) * MINUTE;
+  const urgentEntries = rankTrackers(trackers, minuteStart).slice(0, MAX_CACHED_TRACKERS);
+  return { trackers: urgentEntries.map(({ tracker }) => tracker), total };
 }

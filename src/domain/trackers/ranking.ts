@@ -12,29 +12,36 @@ export interface RankedTracker {
   rankedAt: Millis;
 }
 
-// A reading changes one tracker among thousands; the others keep their entry, and so their rendered row.
-const remembered = new WeakMap<Tracker, RankedTracker>();
+/** Sorts `trackers` by urgency at time `now`, most urgent first. */
+type RankTrackers = (trackers: readonly Tracker[], now: Millis) => RankedTracker[];
 
-function ranked(tracker: Tracker, now: Millis): RankedTracker {
-  const known = remembered.get(tracker);
-  if (known?.rankedAt === now) return known;
-  const shipment = tracker.trip?.shipment;
-  const text = known?.text ?? foldText([shipment?.name, shipment?.reference, tracker.serial].join(' '));
-  const entry = { tracker, condition: conditionOf(tracker, now), text, rankedAt: now };
-  remembered.set(tracker, entry);
-  return entry;
+/**
+ * Returns a memoised ranking function: an unchanged tracker keeps its entry while `now` is the same, so its row does
+ * not re-render. Callers with different clocks each need their own, or they invalidate each other's entries.
+ */
+export function createRanker(): RankTrackers {
+  const entryByTracker = new WeakMap<Tracker, RankedTracker>();
+
+  function getEntry(tracker: Tracker, now: Millis): RankedTracker {
+    const cachedEntry = entryByTracker.get(tracker);
+    if (cachedEntry?.rankedAt === now) return cachedEntry;
+    const shipment = tracker.trip?.shipment;
+    const text = cachedEntry?.text ?? foldText([shipment?.name, shipment?.reference, tracker.serial].join(' '));
+    const entry = { tracker, condition: conditionOf(tracker, now), text, rankedAt: now };
+    entryByTracker.set(tracker, entry);
+    return entry;
+  }
+
+  return (trackers, now) => trackers.map((tracker) => getEntry(tracker, now)).sort(compareUrgency);
 }
 
-/** Within a rank the newest trouble comes first, since the dispatcher has seen the older ones. */
-export function mostUrgentFirst(trackers: readonly Tracker[], now: Millis): RankedTracker[] {
-  return trackers
-    .map((tracker) => ranked(tracker, now))
-    .sort(
-      (a, b) =>
-        CONDITIONS[a.condition.kind].rank - CONDITIONS[b.condition.kind].rank ||
-        (b.condition.since ?? 0) - (a.condition.since ?? 0) ||
-        ascending(a.text, b.text),
-    );
+/** Within a rank the latest `condition.since` sorts first, because the dispatcher has already seen older conditions. */
+function compareUrgency(a: RankedTracker, b: RankedTracker): number {
+  return (
+    CONDITIONS[a.condition.kind].rank - CONDITIONS[b.condition.kind].rank ||
+    (b.condition.since ?? 0) - (a.condition.since ?? 0) ||
+    ascending(a.text, b.text)
+  );
 }
 
 /** Fresh entries in an earlier order, with new trackers at the end. */

@@ -6,11 +6,12 @@ import {
   type FilterCounts,
   type TrackerFilterName,
 } from '../../domain/trackers/filters';
-import { inHeldOrder, mostUrgentFirst, type RankedTracker } from '../../domain/trackers/ranking';
+import { createRanker, inHeldOrder, type RankedTracker } from '../../domain/trackers/ranking';
 import type { Tracker } from '../../domain/trackers/tracker';
 import { useNow } from './useNow';
 
 const SETTLE_MS = 700;
+const rankTrackers = createRanker();
 
 export interface TrackerList {
   all: RankedTracker[];
@@ -24,7 +25,7 @@ export function useTrackerList(
   filter: TrackerFilterName,
 ): TrackerList {
   const now = useNow();
-  const all = useMemo(() => mostUrgentFirst(trackers ?? [], now), [trackers, now]);
+  const all = useMemo(() => rankTrackers(trackers ?? [], now), [trackers, now]);
   return useMemo(() => {
     const found = searchTrackers(all, search);
     return { all, shown: found.filter(TRACKER_FILTERS[filter].keeps), counts: countByFilter(found) };
