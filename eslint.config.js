@@ -2,7 +2,9 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 const shipped = ['./index.ts', './src', './functions/src', './scripts'];
-const drawing = ['screens', 'components', 'primitives', 'navigation', 'theme'].map((part) => `./src/ui/${part}`);
+const viewDirectories = ['screens', 'components', 'deferred', 'primitives', 'navigation', 'theme'].map(
+  (name) => `./src/ui/${name}`,
+);
 
 module.exports = defineConfig([
   globalIgnores(['.cache', '**/.expo', 'dist']),
@@ -19,7 +21,7 @@ module.exports = defineConfig([
             { target: ['./src/data', './functions/src'], from: './src/ui' },
             { target: './functions/src', from: './src/data' },
             { target: './src', from: './functions' },
-            { target: drawing, from: './src/data', message: 'Reach data through a hook.' },
+            { target: viewDirectories, from: './src/data', message: 'Reach data through a hook.' },
           ],
         },
       ],

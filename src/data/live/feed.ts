@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit';
+import { throttle } from 'es-toolkit/function/throttle';
 import { createStore } from 'zustand/vanilla';
 import { SECOND, type Millis } from '../../domain/units/time';
 import type { OfflineCache } from './cache';

@@ -1,4 +1,5 @@
-import { chunk, delay } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { delay } from 'es-toolkit/promise/delay';
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { loadOnce } from './loadOnce';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import { loadOnce } from './loadOnce';
 import { readTilePack, type TileScheme } from './tilePack';
 

@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { signOut } from 'firebase/auth';
 import { SECOND } from '../../domain/units/time';
 import type { PushChannel } from '../device/pushChannel';

@@ -1,8 +1,8 @@
-import { paragraph } from '../text/schemas';
 import * as z from 'zod/mini';
 import { OUTCOMES } from '../reports/decision';
 import { VERDICTS } from '../reports/verdict';
 import { shipmentPlanSchema } from '../shipments/shipment';
+import { paragraph } from '../text/schemas';
 import { TRACKER_ACTIONS } from '../trackers/actions';
 import { serialSchema } from '../trackers/serial';
 

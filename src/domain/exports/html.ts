@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { escape } from 'es-toolkit/string/escape';
 
 export class Html {
   constructor(readonly markup: string) {}

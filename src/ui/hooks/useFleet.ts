@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { firstValue } from '../../data/live/source';
 import { ownProfile } from '../../data/services/accounts';
 import { fleet, type Fleet } from '../../data/services/trackers';

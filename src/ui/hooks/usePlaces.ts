@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useCallback } from 'react';
 import { tripsOfOrg } from '../../data/services/trips';
 import type { FoundPlace } from '../../domain/geography/placeSearch';

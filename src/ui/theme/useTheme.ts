@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { PALETTES, type Palette, type Scheme } from './palette';

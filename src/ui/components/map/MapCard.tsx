@@ -1,8 +1,7 @@
-import type { Position } from '../../../domain/geography/position';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { scaled, type Bounds, type Viewport } from '../../../domain/geography/viewport';
-import { useTileAddresses, useTowns } from '../../hooks/useMapData';
+import { useTileAddresses } from '../../hooks/useMapData';
 import { useSize } from '../../hooks/useSize';
 import { EmptyState } from '../../primitives/EmptyState';
 import { IconButton } from '../../primitives/IconButton';
@@ -10,10 +9,10 @@ import { Column } from '../../primitives/Stack';
 import { Text } from '../../primitives/Text';
 import { MapIcon, MaximizeIcon, MinusIcon, PlusIcon } from '../../theme/icons';
 import { RADIUS, SPACE } from '../../theme/metrics';
-import { makeStyles, useScheme } from '../../theme/useTheme';
+import { makeStyles } from '../../theme/useTheme';
 import { canDrawMap, MapCanvas } from './MapCanvas';
-import { TownLabel } from './Pins';
 import type { MapCanvasProps, MapMarker } from './scene';
+import { useTownLabels } from './useTownLabels';
 
 const ROOM_FOR_ZOOM_BUTTONS = 300;
 
@@ -27,25 +26,13 @@ interface Props extends Pick<MapCanvasProps, 'lines' | 'fences' | 'onPress'> {
 
 export function MapCard({ whole, markersIn, inWords, ...drawn }: Props): ReactNode {
   const styles = useStyles();
-  const scheme = useScheme();
   const [size, onLayout] = useSize();
   const [frame, setFrame] = useState(whole);
   const [bounds, setBounds] = useState(whole);
   const view = useMemo(() => size && { ...bounds, ...size }, [bounds, size]);
   const tiles = useTileAddresses();
-  const towns = useTowns();
   const markers = view ? markersIn(view, setFrame) : [];
-  // As text, so that labels are laid out again only when a pin has moved.
-  const pins = JSON.stringify(markers.map(({ position }) => position));
-  const labels = useMemo(() => {
-    const labelled = (view && towns?.labelsIn(view, JSON.parse(pins) as Position[])) ?? [];
-    return labelled.map((town) => ({
-      key: `${scheme} ${town.id}`,
-      position: town,
-      layer: 0,
-      content: <TownLabel name={town.name} />,
-    }));
-  }, [view, towns, pins, scheme]);
+  const labels = useTownLabels(view, markers);
 
   if (!canDrawMap()) return <EmptyState icon={MapIcon} title={inWords} hint="This build of the app has no map." />;
   return (

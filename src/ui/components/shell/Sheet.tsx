@@ -1,8 +1,8 @@
-import { useDialog } from '../../hooks/useDialog';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDialog } from '../../hooks/useDialog';
 import { IconButton } from '../../primitives/IconButton';
 import { Scroll } from '../../primitives/Scroll';
 import { Row } from '../../primitives/Stack';

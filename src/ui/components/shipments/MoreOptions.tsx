@@ -1,9 +1,9 @@
-import { Section } from '../../primitives/Section';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { HOUR, MINUTE } from '../../../domain/units/time';
 import { Button } from '../../primitives/Button';
 import { FormField } from '../../primitives/FormField';
+import { Section } from '../../primitives/Section';
 import { Toggle } from '../../primitives/Toggle';
 import { ChevronDownIcon } from '../../theme/icons';
 import { MomentField } from './MomentField';

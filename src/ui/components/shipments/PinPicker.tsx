@@ -1,10 +1,10 @@
-import { useEarlierPlaces } from '../../hooks/usePlaces';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { FoundPlace } from '../../../domain/geography/placeSearch';
 import { formatPosition, wrapped, type Position } from '../../../domain/geography/position';
 import { boundsAround } from '../../../domain/geography/viewport';
 import { useTowns } from '../../hooks/useMapData';
+import { useEarlierPlaces } from '../../hooks/usePlaces';
 import { Button } from '../../primitives/Button';
 import { Field } from '../../primitives/Field';
 import { Column } from '../../primitives/Stack';

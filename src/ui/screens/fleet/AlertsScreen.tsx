@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactNode } from 'react';
 import { ALERT_TYPES, type AlertFilter } from '../../../domain/alerts/alert';
 import { ALERT_TITLES } from '../../../domain/alerts/wording';
