@@ -5,7 +5,7 @@ import type { Organisation, OwnSettings, UserProfile } from '../../domain/accoun
 import type { Client, Member } from '../firebase/client';
 import { listenToDocument, listenToQuery } from '../firebase/listen';
 import { queryOf } from '../firebase/queries';
-import type { Source } from '../live/source';
+import { firstValue, type Source } from '../live/source';
 import { call } from './calls';
 
 const MOST_USERS_LISTED = 2_000;
@@ -24,8 +24,11 @@ export async function changePassword(client: Client, userId: string, password: s
   await signIn(client, userId, password);
 }
 
-export function saveSettings({ db, uid }: Member, settings: Partial<OwnSettings>): Promise<void> {
-  return updateDoc(doc(db, 'users', uid), settings);
+export async function saveSettings(member: Member, settings: Partial<OwnSettings>): Promise<void> {
+  // If an update is acknowledged before the document's first snapshot, the SDK reports the document as missing,
+  // and the session treats a missing profile as a removed user.
+  await firstValue(ownProfile(member, member.uid).listen);
+  await updateDoc(doc(member.db, 'users', member.uid), settings);
 }
 
 export function ownProfile({ db }: Client, uid: string): Source<UserProfile | null> {
