@@ -20,6 +20,7 @@ export default defineConfig({
           expect: { poll: { timeout: 45_000 } },
         },
       },
+      { test: { name: 'release', include: ['test/release/*.test.ts'], testTimeout: 600_000, hookTimeout: 1_800_000 } },
     ],
   },
 });

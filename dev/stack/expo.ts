@@ -29,11 +29,15 @@ export async function startExpo(stack: StackAddress, onAllInterfaces = false): P
   return expo;
 }
 
-/** Builds the app in `project` for the web, minified as for release. */
-export async function exportWeb(project: string, output: string): Promise<void> {
-  const args = [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', path.resolve(output)];
+/** Runs `expo export` with `exportFlags` on the app entry in `projectDirectory`. */
+export async function exportApp(
+  projectDirectory: string,
+  outputDirectory: string,
+  exportFlags = ['--platform', 'web'],
+): Promise<void> {
+  const args = [EXPO_CLI, 'export', ...exportFlags, '--output-dir', path.resolve(outputDirectory)];
   await promisify(execFile)(process.execPath, args, {
-    cwd: project,
+    cwd: projectDirectory,
     env: { ...process.env, ...OFFLINE, NODE_ENV: 'production' },
   });
 }

@@ -3,8 +3,8 @@ import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { functionUrl } from '../../dev/stack/addresses';
 import { postToIngest, runSweep } from '../../dev/stack/http';
 import { call } from '../../src/data/services/calls';
-import { plan } from '../support/memoryTracker';
 import { thingsStackUplink, traccarPosition } from '../support/forwarded';
+import { plan } from '../support/memoryTracker';
 import { minutesAgo, newSerial } from '../support/organisation';
 import { newOrg, signInAs, stack, withoutTriggers } from './support/stack';
 

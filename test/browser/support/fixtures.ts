@@ -11,6 +11,7 @@ const NETWORK_NOISE = /Failed to load resource|transport errored|Could not reach
 export const services = adminServices(stack);
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern as the first parameter
   org: async ({}, provide) => provide(await newOrganisation(services, stack)),
   app: async ({ page }, provide) => {
     const complaints = [];

@@ -1,10 +1,10 @@
 import { startEmulators } from '../../../dev/stack/emulators';
-import { exportWeb, serveExport } from '../../../dev/stack/expo';
+import { exportApp, serveExport } from '../../../dev/stack/expo';
 import { PRODUCTION_LIKE_WEB, stack } from './stack';
 
 export default async function globalSetup() {
-  await exportWeb('dev', '.cache/web');
-  await exportWeb('test/entries/app', PRODUCTION_LIKE_WEB);
+  await exportApp('dev', '.cache/web');
+  await exportApp('test/entries/app', PRODUCTION_LIKE_WEB);
   const running = [await startEmulators(stack), await serveExport(stack, '.cache/web')];
   return () => Promise.all(running.map(({ stop }) => stop()));
 }
