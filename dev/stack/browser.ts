@@ -1,5 +1,7 @@
-import type { LaunchOptions, Locator, Page } from '@playwright/test';
+import { chromium, type BrowserContextOptions, type LaunchOptions, type Locator, type Page } from '@playwright/test';
+import { MINUTE } from '../../src/domain/units/time';
 import { DEV_PASSWORD } from '../seed/logins';
+import { originOf, type StackAddress } from './addresses';
 import { findChromium } from './prerequisites';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
@@ -52,5 +54,21 @@ export class AppDriver {
     await this.fill({ 'User ID': userId, Password: password });
     await this.tap('Sign in');
     await this.page.waitForURL((url) => url.pathname !== '/sign-in');
+  }
+}
+
+/** Runs `callback` against the app that `stack` serves, in a new phone-sized Chromium that is closed afterwards. */
+export async function runInBrowser<Result>(
+  stack: StackAddress,
+  options: BrowserContextOptions,
+  callback: (app: AppDriver) => Promise<Result>,
+): Promise<Result> {
+  const browser = await chromium.launch(chromiumOptions());
+  try {
+    const page = await browser.newPage({ baseURL: originOf(stack, 'app'), viewport: PHONE_SIZE, ...options });
+    page.setDefaultTimeout(2 * MINUTE);
+    return await callback(new AppDriver(page));
+  } finally {
+    await browser.close();
   }
 }
