@@ -73,7 +73,9 @@ service cloud.firestore {
           && isOnTrip(action, []))
         || (action.kind == 'acknowledge' && hasExactly(action, ['kind', 'alert_ids', 'note'])
           && action.alert_ids is list && action.alert_ids.size() <= 400 && isTextOrNull(action.note, 500))
-        || (action.kind == 'decide' && isOnTrip(action, ['outcome', 'reason', 'verdict'])
+        || (action.kind == 'decide'
+          && isOnTrip(action, ['outcome', 'reason', 'verdict', 'reading_count', 'minutes_out_of_range'])
+          && action.reading_count is number && action.minutes_out_of_range is number
           && isText(action.outcome, 20) && isText(action.verdict, 20) && isTextOrNull(action.reason, 500));
     }
 

@@ -50,6 +50,8 @@ export async function seedLoad(
       outcome: 'released',
       reason: null,
       verdict: 'within_limits',
+      reading_count: hours.length,
+      minutes_out_of_range: 0,
     });
 }
 

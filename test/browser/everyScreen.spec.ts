@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { getDecisionBasis } from '../../src/domain/reports/decision';
 import { minutesAgo, newSerial } from '../support/organisation';
 import { cutOffServer, test } from './support/fixtures';
 
@@ -21,7 +22,8 @@ async function addLoads(org) {
     loads.push(load);
   }
   await loads[1].act('close_trip');
-  await loads[1].act('decide', { outcome: 'quarantined', reason: 'Warm on arrival', verdict: 'within_allowance' });
+  const { assessment } = await loads[1].trip();
+  await loads[1].act('decide', { outcome: 'quarantined', reason: 'Warm on arrival', ...getDecisionBasis(assessment) });
   return [...loads, ...(await org.register([newSerial()]))];
 }
 

@@ -111,6 +111,18 @@ describe('a change', () => {
     });
   });
 
+  test('that closes a trip late excludes readings recorded after the request', async () => {
+    const { load, ask, settle, store } = await withChanges();
+    const requestTime = Date.now();
+    const change = await ask(load.action('close_trip'), requestTime);
+    await store(load, [
+      { recorded_at: requestTime - 1, temp_c: 5 },
+      { recorded_at: requestTime + 1, temp_c: 19 },
+    ]);
+    await settle(change);
+    expect((await load.trip()).assessment.verdict).toBe('within_limits');
+  });
+
   test('that arrives after a newer one is refused', async () => {
     const { load, ask, settle } = await withChanges();
     const older = await ask(load.action('suspend_alerts'));

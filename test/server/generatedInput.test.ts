@@ -147,7 +147,13 @@ test('any change document is applied whole or refused with a reason', async () =
       load.action(kind),
     ),
     load.action('edit_shipment', { shipment: plan({ temp_max: 10 }) }),
-    load.action('decide', { outcome: 'rejected', reason: 'No data', verdict: 'incomplete' }),
+    load.action('decide', {
+      outcome: 'rejected',
+      reason: 'No data',
+      verdict: 'incomplete',
+      reading_count: 0,
+      minutes_out_of_range: 0,
+    }),
     { kind: 'create_shipment', serial: load.serial, shipment: plan(), started_at: null },
     { kind: 'acknowledge', alert_ids: ['alert'], note: null },
   ];

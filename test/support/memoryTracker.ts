@@ -1,5 +1,6 @@
 import { planOf } from '../../dev/seed/organisation';
 import { parseReading } from '../../functions/src/ingest/parseReading';
+import { replanTrip } from '../../src/domain/alerts/replan';
 import { unpackBlocks } from '../../src/domain/readings/block';
 import { ReadingLog } from '../../src/domain/readings/log';
 import { fromTrackerDocument, toTrackerDocument } from '../../src/domain/trackers/document';
@@ -56,4 +57,11 @@ export async function memoryTracker(planFields = {}, serial = 'ABC12345') {
     startTrip(tracker, { id: 'trip', shipment: plan(planFields), started_at: START }, log, START),
   );
   return self;
+}
+
+export function editPlan(fixture, fields) {
+  return fixture.commit(async (tracker, log) => ({
+    tracker: await replanTrip(tracker, plan(fields), log),
+    findings: [],
+  }));
 }

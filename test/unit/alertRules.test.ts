@@ -1,15 +1,12 @@
 import { range } from 'd3-array';
 import { chunk } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
-import { replanTrip } from '../../src/domain/alerts/replan';
 import { judgeSilence, offlineAlertDueAt } from '../../src/domain/alerts/silence';
 import { closeTrip, reopenTrip } from '../../src/domain/trips/transitions';
-import { everyTenMinutes, memoryTracker, minute, plan, reading } from '../support/memoryTracker';
+import { editPlan, everyTenMinutes, memoryTracker, minute, plan, reading } from '../support/memoryTracker';
 import { BERLIN, northOf, ROTTERDAM } from '../support/places';
 
 const atOrigin = northOf(ROTTERDAM, 0);
-const edit = (load, fields) =>
-  load.commit(async (tracker, log) => ({ tracker: await replanTrip(tracker, plan(fields), log), findings: [] }));
 
 describe('late readings', () => {
   test('one that splits an alerted excursion leaves both halves alerted', async () => {
@@ -127,10 +124,17 @@ describe('the allowance', () => {
     ]);
   });
 
+  test('re-arms when late readings reduce the total below it', async () => {
+    const fixture = await memoryTracker({ allowance_min: 60 });
+    await fixture.postEach([reading(0, 5), reading(120, 9), reading(110, 5), reading(170, 9)]);
+    const allowanceAlerts = fixture.findings.filter(({ type }) => type === 'allowance_used');
+    expect(allowanceAlerts.map(({ raised_at }) => raised_at)).toEqual([minute(120), minute(170)]);
+  });
+
   test('added by an edit counts the minutes before it', async () => {
     const load = await memoryTracker();
     await load.post(everyTenMinutes(5, 9, 9));
-    await edit(load, { allowance_min: 30 });
+    await editPlan(load, { allowance_min: 30 });
     await load.post([reading(30, 9)]);
     expect(load.types()).toEqual(['temp_high', 'allowance_used']);
   });
@@ -139,7 +143,7 @@ describe('the allowance', () => {
 test('narrowed limits alert at the next reading, and a new destination can be arrived at', async () => {
   const load = await memoryTracker();
   await load.post([reading(0, 7, northOf(BERLIN, 0))]);
-  await edit(load, { temp_max: 6, dest_lat: 53 });
+  await editPlan(load, { temp_max: 6, dest_lat: 53 });
   expect(load.tracker.trip.arrived_at).toBeNull();
   await load.post([reading(10, 7, { lat: 53, lng: BERLIN.lng })]);
   expect(load.types()).toEqual(['left_origin', 'arrived', 'temp_high', 'arrived']);

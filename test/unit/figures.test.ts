@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { findExcursions } from '../../src/domain/reports/excursions';
 import { assessTrip } from '../../src/domain/reports/verdict';
-import { explainVerdict } from '../../src/domain/reports/wording';
+import { explainVerdict, formatPercentInRange } from '../../src/domain/reports/wording';
 import { everyTenMinutes, minute, plan, reading } from '../support/memoryTracker';
 
 function assess(readings, fields = {}, closedAt = readings.at(-1).recorded_at) {
@@ -77,4 +77,11 @@ describe('verdict', () => {
     expect(assessment.verdict).toBe(verdict);
     expect(explainVerdict(assessment, plan({ allowance_min }), 'C')).toContain(reason);
   });
+});
+
+test.each([
+  { temperatures: [25, 5, 5], expected: '99.9%' },
+  { temperatures: [5, 5, 5], expected: '100%' },
+])('time in range for $temperatures is shown as $expected', ({ temperatures, expected }) => {
+  expect(formatPercentInRange(assess(everyTenMinutes(...temperatures)).figures)).toBe(expected);
 });

@@ -59,6 +59,15 @@ describe('the list', () => {
     expect(rankTrackers(trackers, minute(0))[0]).toBe(expectedEntry);
   });
 
+  test('counts a warm, opened and silent tracker under all three filters', async () => {
+    const tracker = await trackerWith([reading(0, 9, { light_open: true })]);
+    expect(countByFilter(rankTrackers([tracker], minute(300)))).toMatchObject({
+      out_of_range: 1,
+      opened: 1,
+      silent: 1,
+    });
+  });
+
   test('never calls an old temperature in range', async () => {
     const atSea = await trackerWith([reading(0, 5)], { offline_limit_min: 600 });
     expect([60, 61, 600].map((at) => conditionOf(atSea, minute(at)).kind)).toEqual(['in_range', 'waiting', 'silent']);

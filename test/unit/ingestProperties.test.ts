@@ -72,9 +72,9 @@ test('any batching, order and repetition stores the same readings and gives the 
       expect(scrambled.tracker.latest).toEqual(tidy.tracker.latest);
       expect(trip.recent).toEqual(tidy.tracker.trip.recent);
       expect(trip.alert_state.out_of_range_ms / 60_000).toBe(figures.minutes_out_of_range);
-      expect(scrambled.types().filter((type) => type === 'allowance_used')).toHaveLength(
-        figures.minutes_out_of_range >= 600 ? 1 : 0,
-      );
+      const isAllowanceUsed = figures.minutes_out_of_range >= 600;
+      expect(trip.alert_state.fired.allowance_used).toBe(isAllowanceUsed);
+      expect(tidy.types().filter((type) => type === 'allowance_used')).toHaveLength(isAllowanceUsed ? 1 : 0);
     }),
   );
 });

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { readLog } from '../../dev/replay/readLog';
+import { ownFormat } from '../../functions/src/ingest/ownFormat';
 import { parseReading, parseTime } from '../../functions/src/ingest/parseReading';
 import { thingsStackFormat } from '../../functions/src/ingest/thingsStackFormat';
 import { traccarFormat } from '../../functions/src/ingest/traccarFormat';
@@ -38,6 +39,16 @@ test('numbers may be strings, and a bad position or battery never costs the temp
     TEN,
   );
   expect(values).toEqual({ temp_c: -19.5, lat: null, lng: null, battery_pct: null, light_open: true });
+});
+
+test('an opening is kept when temp_c is not a number', () => {
+  const { values } = parseReading({ temp_c: 'ERR', light_open: true }, 0, true, TEN);
+  expect(values).toMatchObject({ temp_c: null, light_open: true });
+});
+
+test('a batch with two different numeric serials is refused', () => {
+  const body = { serial: 356938035643809, readings: [{ serial: 356938035643817, temp_c: 25 }] };
+  expect(() => ownFormat.translate(body)).toThrow('one tracker');
 });
 
 describe('Traccar', () => {

@@ -1,6 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { ActionOf } from '../../../src/domain/changes/action';
 import { Problem } from '../../../src/domain/problem';
-import { needsReason, REASON_NEEDED, type Decision } from '../../../src/domain/reports/decision';
+import { getDecisionBasis, needsReason, REASON_NEEDED, type Decision } from '../../../src/domain/reports/decision';
 import { MAX_TRIP_RECORDS } from '../../../src/domain/trips/trip';
 import { writeIfUnchanged } from '../store/atomically';
 import { standingOf, type Applied, type ChangeContext } from './context';
@@ -10,8 +11,9 @@ export async function decide(context: ChangeContext, action: ActionOf<'decide'>)
   const { snapshot, trip, held } = await holdTrip(context, action);
   const { assessment } = trip;
   if (!assessment) throw new Problem('Close the trip before recording a decision');
-  if (assessment.verdict !== action.verdict)
-    throw new Problem('New readings have changed the verdict. Read the report again');
+  const { verdict, reading_count, minutes_out_of_range } = action;
+  if (!isDeepStrictEqual(getDecisionBasis(assessment), { verdict, reading_count, minutes_out_of_range }))
+    throw new Problem('New readings have changed the figures. Read the report again');
   if (needsReason(action.outcome, assessment.verdict) && !action.reason) throw new Problem(REASON_NEEDED, 'reason');
   if (trip.decisions.length >= MAX_TRIP_RECORDS)
     throw new Problem(`A trip takes at most ${MAX_TRIP_RECORDS} decisions`);

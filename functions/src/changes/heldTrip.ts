@@ -35,7 +35,8 @@ export async function endCurrentTrip(
   context: ChangeContext,
   held: HeldTracker,
 ): Promise<{ tracker: Tracker; ending: Partial<Trip> }> {
-  const tracker = closeTrip(inTurn(held.tracker, context), context.now);
+  // The trigger may run minutes after `madeAt`, when the tracker has already been unpacked.
+  const tracker = closeTrip(inTurn(held.tracker, context), context.madeAt);
   const { trip } = tracker;
   if (!trip || held.tracker.status !== 'active') return { tracker, ending: {} };
   const readings = await held.log.read(trip.started_at, trip.closed_at ?? Infinity);

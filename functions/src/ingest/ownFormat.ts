@@ -13,11 +13,11 @@ export const ownFormat: Format = {
       throw new IngestError(413, 'Send at most 2,000 readings in a request');
 
     // Storing another tracker's reading here would put a wrong figure in a report.
-    const named = [body, ...readings]
+    const serials = [body, ...readings]
       .map((item) => valueAt(item, 'serial'))
-      .filter((serial) => typeof serial === 'string');
-    if (new Set(named.map(normaliseSerial)).size > 1)
-      throw new IngestError(400, 'A request holds the readings of one tracker');
+      .filter((serial) => typeof serial === 'string' || typeof serial === 'number')
+      .map((serial) => normaliseSerial(String(serial)));
+    if (new Set(serials).size > 1) throw new IngestError(400, 'A request holds the readings of one tracker');
     return { serial: body.serial, readings: () => readings };
   },
 };

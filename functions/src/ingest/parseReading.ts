@@ -31,7 +31,9 @@ export function parseReading(
   now: Millis,
 ): IncomingReading | ReadingRefusal {
   if (!isRecord(raw)) return { index, reason: 'A reading must be a JSON object' };
-  if (!isAbsent(raw.temp_c) && numberFrom(raw.temp_c) === null) return { index, reason: 'temp_c is not a number' };
+  const isTemperatureInvalid = !isAbsent(raw.temp_c) && numberFrom(raw.temp_c) === null;
+  // No later reading repeats an opening, so a reading with `light_open` is stored even without its temperature.
+  if (isTemperatureInvalid && !flagFrom(raw.light_open)) return { index, reason: 'temp_c is not a number' };
 
   const recorded_at = parseTime(raw.recorded_at);
   if (recorded_at === null) {

@@ -1,6 +1,7 @@
 import { bisector } from 'd3-array';
 import { byRecordedAt, type Reading } from '../readings/reading';
 import { findExcursions, totalMilliseconds } from '../reports/excursions';
+import type { Limits } from '../shipments/shipment';
 import { MINUTE } from '../units/time';
 import type { Finding } from './alert';
 import type { Evidence } from './breaches';
@@ -11,6 +12,10 @@ type Temperature = Pick<Reading, 'recorded_at' | 'temp_c'>;
 interface AllowanceOutcome {
   out_of_range_ms: number;
   finding: Finding<'allowance_used'> | null;
+}
+
+export function isAllowanceUsed({ allowance_min }: Limits, outOfRangeMs: number): boolean {
+  return allowance_min !== null && outOfRangeMs >= allowance_min * MINUTE;
 }
 
 /** Keeps the report's time out of range as a running total. A late temperature needs the whole trip as neighbours. */
@@ -41,9 +46,8 @@ export function judgeAllowance(state: AlertState, { plan, fresh, neighbours }: E
   const raised_at = cause?.recorded_at ?? newestAt;
   return {
     out_of_range_ms: total,
-    finding:
-      total >= plan.allowance_min * MINUTE
-        ? { type: 'allowance_used', value: String(plan.allowance_min), raised_at }
-        : null,
+    finding: isAllowanceUsed(plan, total)
+      ? { type: 'allowance_used', value: String(plan.allowance_min), raised_at }
+      : null,
   };
 }

@@ -28,10 +28,9 @@ function temperatureRule(type: BreachType, bit: number, side: RangeSide): Breach
   };
 }
 
-export const TEMPERATURE_RULES = [temperatureRule('temp_high', 1, 'above'), temperatureRule('temp_low', 2, 'below')];
-
 export const BREACH_RULES: BreachRule[] = [
-  ...TEMPERATURE_RULES,
+  temperatureRule('temp_high', 1, 'above'),
+  temperatureRule('temp_low', 2, 'below'),
   { type: 'security_open', bit: 4, breached: ({ light_open }) => light_open, delay: () => 0, value: () => 'open' },
   {
     type: 'battery_low',

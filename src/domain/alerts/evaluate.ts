@@ -1,6 +1,6 @@
 import { MINUTE, type Millis } from '../units/time';
 import type { Finding } from './alert';
-import { judgeAllowance } from './allowance';
+import { isAllowanceUsed, judgeAllowance } from './allowance';
 import { BREACH_RULES, judgeBreaches, type Evidence } from './breaches';
 import { findArrival, findDeparture } from './geofences';
 import { judgeSensor } from './sensorFault';
@@ -33,6 +33,8 @@ export function evaluateAlerts(state: AlertState, evidence: Evidence, now: Milli
   const fired = { ...state.fired, sensor_fault: sensor.fired, offline: !backOnline && state.fired.offline === true };
   const arrival = findArrival(evidence);
   const allowance = judgeAllowance(state, evidence);
+  // A late in-range reading shortens the interval that the next reading owns, so the total can decrease.
+  if (!isAllowanceUsed(evidence.plan, allowance.out_of_range_ms)) fired.allowance_used = false;
   for (const finding of [findDeparture(evidence), arrival, allowance.finding]) {
     if (!finding || evidence.suspended || fired[finding.type]) continue;
     fired[finding.type] = true;

@@ -1,30 +1,40 @@
 import type { ReadingLog } from '../readings/log';
+import type { Reading } from '../readings/reading';
 import { findExcursions, totalMilliseconds } from '../reports/excursions';
-import { hasSameDestination, type ShipmentPlan } from '../shipments/shipment';
-import type { Tracker } from '../trackers/tracker';
-import { MINUTE } from '../units/time';
-import { judgeBreaches, TEMPERATURE_RULES } from './breaches';
+import type { ShipmentPlan } from '../shipments/shipment';
+import type { CurrentTrip, Tracker } from '../trackers/tracker';
+import { isAllowanceUsed } from './allowance';
+import { BREACH_RULES, judgeBreaches } from './breaches';
+import { findArrival } from './geofences';
 
-/** Puts the current trip under a plan. Rules re-arm where the plan clears them; only a reading raises an alert. */
+/** Applies `plan` to the tracker's current trip. A closed trip's rule state is rebuilt when the trip is reopened. */
 export async function replanTrip(tracker: Tracker, plan: ShipmentPlan, log: ReadingLog): Promise<Tracker> {
-  const { trip } = tracker;
-  if (trip?.state !== 'open') return { ...tracker, trip: trip && { ...trip, shipment: plan } };
+  const trip = tracker.trip && { ...tracker.trip, shipment: plan };
+  if (trip?.state !== 'open') return { ...tracker, trip };
+  return { ...tracker, trip: rebuildRuleState(trip, await log.read(trip.started_at)) };
+}
 
-  const readings = await log.read(trip.started_at);
-  const breaches = { ...trip.alert_state.breaches };
-  for (const rule of TEMPERATURE_RULES) {
-    const before = breaches[rule.type];
-    const { state } = judgeBreaches(rule, undefined, { plan, suspended: true, fresh: readings, neighbours: [] });
-    const alertedBreachGoesOn = before?.alerted === true && (state?.since ?? Infinity) <= before.at;
-    if (state) breaches[rule.type] = { ...state, alerted: alertedBreachGoesOn };
+/** Recomputes the rule state of `trip` from its stored `readings`. Rules may re-arm, but no alert is raised. */
+export function rebuildRuleState(trip: CurrentTrip, readings: readonly Reading[]): CurrentTrip {
+  const { shipment: plan, alert_state: previousState } = trip;
+  const evidence = { plan, suspended: true, fresh: readings, neighbours: [] };
+
+  const breaches = { ...previousState.breaches };
+  for (const rule of BREACH_RULES) {
+    const previousBreach = breaches[rule.type];
+    const { state } = judgeBreaches(rule, undefined, evidence);
+    const continuesAlertedBreach = previousBreach?.alerted === true && (state?.since ?? Infinity) <= previousBreach.at;
+    if (state) breaches[rule.type] = { ...state, alerted: continuesAlertedBreach };
   }
 
+  // Earlier readings are excluded, so that a trip redirected to its origin does not count as arrived at its start.
+  const readingsSinceArrival = readings.filter(({ recorded_at }) => recorded_at >= (trip.arrived_at ?? Infinity));
+  const arrival = findArrival({ ...evidence, fresh: readingsSinceArrival });
   const out_of_range_ms = totalMilliseconds(findExcursions(readings, plan));
-  const rerouted = !hasSameDestination(trip.shipment, plan);
-  const fired = { ...trip.alert_state.fired };
-  if (out_of_range_ms < (plan.allowance_min ?? Infinity) * MINUTE) fired.allowance_used = false;
-  if (rerouted) fired.arrived = false;
+  const fired = { ...previousState.fired };
+  if (!arrival) fired.arrived = false;
+  if (!isAllowanceUsed(plan, out_of_range_ms)) fired.allowance_used = false;
 
-  const alert_state = { ...trip.alert_state, breaches, fired, out_of_range_ms };
-  return { ...tracker, trip: { ...trip, shipment: plan, arrived_at: rerouted ? null : trip.arrived_at, alert_state } };
+  const alert_state = { ...previousState, breaches, fired, out_of_range_ms };
+  return { ...trip, arrived_at: arrival?.raised_at ?? null, alert_state };
 }

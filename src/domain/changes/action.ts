@@ -35,8 +35,10 @@ export const actionSchema = z.discriminatedUnion('kind', [
     ...onTrip,
     outcome: z.enum(OUTCOMES),
     reason: note,
-    // The verdict on the decider's screen: the decision is refused if a late reading has changed it.
+    // These three come from `getDecisionBasis`.
     verdict: z.enum(VERDICTS),
+    reading_count: z.int(),
+    minutes_out_of_range: z.number(),
   }),
 ]);
 

@@ -18,3 +18,14 @@ export const REASON_NEEDED = 'Give a reason for this decision';
 export function needsReason(outcome: Outcome, verdict: Verdict): boolean {
   return outcome !== 'released' || verdict !== 'within_limits';
 }
+
+interface DecisionBasis {
+  verdict: Verdict;
+  reading_count: number;
+  minutes_out_of_range: number;
+}
+
+/** Returns the values that a `decide` change carries. The server refuses it if they differ from the stored assessment. */
+export function getDecisionBasis({ verdict, figures }: Assessment): DecisionBasis {
+  return { verdict, reading_count: figures.readings, minutes_out_of_range: figures.minutes_out_of_range };
+}

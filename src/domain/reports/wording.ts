@@ -69,6 +69,13 @@ function summarise({ verdict, figures }: Assessment): string {
   return `${VERDICT_LABELS[verdict]}, ${formatMinutes(figures.minutes_out_of_range)} out of range`;
 }
 
+/** Rounds down. A trip with an excursion never shows 100%, even if that excursion owns no minutes. */
+export function formatPercentInRange({ percent_in_range, excursions }: Figures): string | null {
+  if (percent_in_range === null) return null;
+  const roundedPercent = Math.floor(percent_in_range * 10 + 1e-9) / 10;
+  return `${formatNumber(Math.min(roundedPercent, excursions > 0 ? 99.9 : 100), 1)}%`;
+}
+
 export interface ShownFigure {
   label: string;
   value: string;
@@ -89,7 +96,7 @@ export function shownFigures({ figures, trip }: Report, unit: TempUnit): ShownFi
     name: keyof Figures & `minutes_${string}`,
     concern: ShownFigure['concern'],
   ): ShownFigure => figure(label, formatMinutes(figures[name]), figures[name] > 0 && concern);
-  const { min_c, max_c, percent_in_range: percent } = figures;
+  const { min_c, max_c } = figures;
   return [
     figure('Minimum', degrees(min_c), min_c !== null && min_c < trip.shipment.temp_min && 'below'),
     figure('Maximum', degrees(max_c), max_c !== null && max_c > trip.shipment.temp_max && 'above'),
@@ -99,8 +106,7 @@ export function shownFigures({ figures, trip }: Report, unit: TempUnit): ShownFi
     minutes('Without data', 'minutes_without_data', 'doubt'),
     minutes('Above range', 'minutes_above', 'above'),
     minutes('Below range', 'minutes_below', 'below'),
-    // Rounded down, so that a load which strayed never shows 100%.
-    figure('Time in range', percent === null ? null : `${formatNumber(Math.floor(percent * 10 + 1e-9) / 10, 1)}%`),
+    figure('Time in range', formatPercentInRange(figures)),
     figure('Duration', formatDuration(figures.duration_min * MINUTE)),
     figure('Distance', `${formatNumber(figures.distance_km, 2)} km`),
     figure('Readings', formatNumber(figures.readings)),

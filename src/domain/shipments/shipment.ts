@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit/object/pickBy';
 import * as z from 'zod/mini';
 import type { Place } from '../geography/position';
 import { lineOfText } from '../text/schemas';
@@ -80,8 +81,13 @@ export function destinationOf({ dest_lat: lat, dest_lng: lng, dest_label: label 
   return lat === null || lng === null || label === null ? null : { lat, lng, label };
 }
 
-export function hasSameDestination(a: ShipmentPlan, b: ShipmentPlan): boolean {
-  return a.dest_lat === b.dest_lat && a.dest_lng === b.dest_lng;
+/** Three-way merge: applies the fields in which `edited` differs from `original` to `current`. */
+export function mergePlanEdits({
+  original,
+  edited,
+  current,
+}: Record<'original' | 'edited' | 'current', ShipmentPlan>): ShipmentPlan {
+  return { ...current, ...pickBy(edited, (value, field) => value !== original[field]) };
 }
 
 export const LIMITS_ARE_FIXED = 'Limits can be edited only while the trip is open';

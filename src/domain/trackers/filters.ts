@@ -1,3 +1,4 @@
+import { silentAfter } from '../alerts/silence';
 import { containsWords, wordsOf } from '../text/search';
 import { needsAttention, type ConditionKind } from './condition';
 import type { RankedTracker } from './ranking';
@@ -11,6 +12,15 @@ function inCondition(label: string, ...kinds: ConditionKind[]): TrackerFilter {
   return { label, keeps: ({ condition }) => kinds.includes(condition.kind) };
 }
 
+// `condition` holds only the most urgent state, so these two predicates also read the rule state.
+function isSilent({ tracker: { trip }, condition, rankedAt }: RankedTracker): boolean {
+  return condition.kind === 'no_temperature' || (trip?.state === 'open' && rankedAt >= silentAfter(trip));
+}
+
+function isOpened({ tracker: { trip } }: RankedTracker): boolean {
+  return trip?.state === 'open' && Boolean(trip.alert_state.breaches.security_open?.since);
+}
+
 export const TRACKER_FILTERS = {
   all: { label: 'All', keeps: () => true },
   attention: { label: 'Attention', keeps: ({ condition }) => needsAttention(condition) },
@@ -18,8 +28,8 @@ export const TRACKER_FILTERS = {
   closed: inCondition('Closed', 'closed'),
   idle: inCondition('Idle', 'idle'),
   out_of_range: inCondition('Out of range', 'too_warm', 'too_cold'),
-  silent: inCondition('Silent', 'silent', 'no_temperature'),
-  opened: inCondition('Opened', 'opened'),
+  silent: { label: 'Silent', keeps: isSilent },
+  opened: { label: 'Opened', keeps: isOpened },
   drifting: inCondition('Drifting', 'warming', 'cooling'),
   suspended: { label: 'Suspended', keeps: ({ tracker }) => tracker.alerts_suspended },
 } satisfies Record<string, TrackerFilter>;

@@ -1,4 +1,4 @@
-import { replanTrip } from '../alerts/replan';
+import { rebuildRuleState } from '../alerts/replan';
 import { initialAlertState } from '../alerts/state';
 import type { ReadingLog } from '../readings/log';
 import type { ShipmentPlan } from '../shipments/shipment';
@@ -39,9 +39,9 @@ export async function startTrip(
   return { ...(await watchReadings(started, await log.read(started_at), log, now)), trip };
 }
 
-export function closeTrip(tracker: Tracker, now: Millis): Tracker {
+export function closeTrip(tracker: Tracker, closeTime: Millis): Tracker {
   if (tracker.trip?.state !== 'open') return tracker;
-  const closed_at = Math.max(now, tracker.trip.started_at);
+  const closed_at = Math.max(closeTime, tracker.trip.started_at);
   return {
     ...tracker,
     status: 'closed',
@@ -55,14 +55,16 @@ export async function reopenTrip(tracker: Tracker, log: ReadingLog, now: Millis)
   const { trip } = tracker;
   if (!trip || trip.closed_at === null) return { tracker, findings: [] };
   const alert_state = { ...trip.alert_state, watched_from: now, fired: { ...trip.alert_state.fired, offline: false } };
-  const reopened: Tracker = {
-    ...tracker,
-    status: 'active',
-    trip: { ...trip, state: 'open', closed_at: null, alert_state },
-  };
-  const { tracker: watched, findings } = await watchReadings(reopened, await log.read(trip.closed_at + 1), log, now);
-  // Late readings that came while it was closed are not in the allowance's running total yet.
-  return { tracker: await replanTrip(watched, trip.shipment, log), findings };
+  const openTrip: CurrentTrip = { ...trip, state: 'open', closed_at: null, alert_state };
+
+  // `heard_at` exceeds `closed_at` if the close was applied late or the tracker's clock is fast.
+  const evaluatedUntil = Math.max(trip.closed_at, alert_state.heard_at);
+  const readings = await log.read(trip.started_at);
+  const earlierReadings = readings.filter(({ recorded_at }) => recorded_at <= evaluatedUntil);
+  const laterReadings = readings.slice(earlierReadings.length);
+  // `earlierReadings` may include some that were uploaded while the trip was closed, which the rule state lacks.
+  const reopened: Tracker = { ...tracker, status: 'active', trip: rebuildRuleState(openTrip, earlierReadings) };
+  return watchReadings(reopened, laterReadings, log, now);
 }
 
 export function relaunch(tracker: Tracker): Tracker {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { MAX_NOTE_LENGTH } from '../../../domain/changes/action';
 import { Problem } from '../../../domain/problem';
-import { needsReason, REASON_NEEDED, type Outcome } from '../../../domain/reports/decision';
+import { getDecisionBasis, needsReason, REASON_NEEDED, type Outcome } from '../../../domain/reports/decision';
 import type { Assessment } from '../../../domain/reports/verdict';
 import { explainVerdict, OUTCOME_LABELS, VERDICT_LABELS } from '../../../domain/reports/wording';
 import type { Trip } from '../../../domain/trips/trip';
@@ -36,7 +36,14 @@ export function DecisionSheet({
     const reason = typed.trim() || null;
     if (!outcome) throw new Problem('Choose a decision', 'outcome');
     if (!reason && needsReason(outcome, verdict)) throw new Problem(REASON_NEEDED, 'reason');
-    await change({ kind: 'decide', serial: trip.tracker_id, trip_id: trip.id, outcome, reason, verdict });
+    await change({
+      kind: 'decide',
+      serial: trip.tracker_id,
+      trip_id: trip.id,
+      outcome,
+      reason,
+      ...getDecisionBasis(assessment),
+    });
     onClose();
     showDone('Decision recorded');
   });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { draftOf } from '../../../domain/shipments/draft';
-import type { ShipmentPlan } from '../../../domain/shipments/shipment';
+import { mergePlanEdits, type ShipmentPlan } from '../../../domain/shipments/shipment';
 import type { Trip } from '../../../domain/trips/trip';
 import { useChange } from '../../hooks/useChange';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -32,14 +32,17 @@ export function ShipmentForm({ serial, plan, editing }: Props): ReactNode {
   // The typed limits are in this unit, even if it is changed on another device meanwhile.
   const [unit] = useState(useUnit());
   const form = useShipmentForm({ ...draftOf(plan, unit), serial, started_at: null }, unit);
+  const [originalPlan] = useState(plan);
   const change = useChange();
   const leave = useLeaveGuard(form.formState.isDirty);
   const submission = useSubmit(form, async (checked) => {
-    await change(
-      editing
-        ? { kind: 'edit_shipment', serial, trip_id: editing.id, shipment: checked.shipment }
-        : { kind: 'create_shipment', ...checked },
-    );
+    if (editing && originalPlan) {
+      // `editing.shipment` is live, so the merge keeps what a colleague saved while this form was open.
+      const shipment = mergePlanEdits({ original: originalPlan, edited: checked.shipment, current: editing.shipment });
+      await change({ kind: 'edit_shipment', serial, trip_id: editing.id, shipment });
+    } else {
+      await change({ kind: 'create_shipment', ...checked });
+    }
     showDone(editing ? 'Shipment saved' : `Trip started on ${checked.serial}`);
     leave();
   });
