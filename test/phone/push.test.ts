@@ -5,6 +5,7 @@ import { phonePush } from '../../src/data/device/phonePush';
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { MAX: 7 },
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
@@ -63,4 +64,10 @@ test('the tap that launched the app is passed to onTap', () => {
   Notifications.getLastNotificationResponse.mockReturnValueOnce(createResponse({ content: { data: TARGET } }));
   phonePush.listen({ onTap });
   expect(onTap).toHaveBeenCalledWith(TARGET);
+});
+
+test('a push in the foreground plays a sound and stays in the notification list', async () => {
+  phonePush.listen({});
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification()).toMatchObject({ shouldPlaySound: true, shouldShowList: true });
 });

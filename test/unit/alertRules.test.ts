@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { judgeSilence, offlineAlertDueAt } from '../../src/domain/alerts/silence';
 import { closeTrip, reopenTrip } from '../../src/domain/trips/transitions';
-import { editPlan, everyTenMinutes, memoryTracker, minute, plan, reading } from '../support/memoryTracker';
+import { editPlan, everyTenMinutes, memoryTracker, minute, reading } from '../support/memoryTracker';
 import { BERLIN, northOf, ROTTERDAM } from '../support/places';
 
 const atOrigin = northOf(ROTTERDAM, 0);

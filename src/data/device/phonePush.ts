@@ -5,6 +5,14 @@ import type { PushChannel } from './pushChannel';
 
 const targetSchema = z.object({ alert_id: z.string(), trip_id: z.string(), serial: z.string() });
 
+// The app's own toast replaces the system banner.
+const FOREGROUND_BEHAVIOUR = {
+  shouldPlaySound: true,
+  shouldShowList: true,
+  shouldShowBanner: false,
+  shouldSetBadge: false,
+};
+
 function targetOf({ request }: Notifications.Notification): PushTarget | null {
   return targetSchema.safeParse(request.content.data).data ?? null;
 }
@@ -26,6 +34,8 @@ export const phonePush: PushChannel | null = {
   unregister: () => Notifications.unregisterForNotificationsAsync(),
 
   listen({ onToken, onMessage, onTap }) {
+    // Without a handler, a push that arrives in the foreground makes no sound and is not kept.
+    Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOUR });
     const open = (response: Notifications.NotificationResponse | null): void => {
       const target = response && targetOf(response.notification);
       if (!target) return;

@@ -5,6 +5,7 @@ import type { OfflineCache } from './cache';
 import type { Source } from './source';
 
 const SAVE_EVERY = 2 * SECOND;
+const RETRY_DELAY_MS = 15 * SECOND;
 
 export interface FeedState<Value> {
   /** Undefined until the cache or the server has answered. */
@@ -23,6 +24,7 @@ export class Feed<Value> {
   }));
   private subscribers = 0;
   private stopListening?: () => void;
+  private retryTimer?: ReturnType<typeof setTimeout>;
 
   private readonly save = throttle((value: Value, savedAt: Millis) => {
     if (this.source.forCache) void this.cache.write(this.source.key, { value: this.source.forCache(value), savedAt });
@@ -35,7 +37,7 @@ export class Feed<Value> {
 
   readonly getState = (): FeedState<Value> => this.store.getState();
 
-  readonly subscribe = (listener: (state: FeedState<Value>) => void): (() => void) => {
+  readonly subscribe = (listener: (state: FeedState<Value>, previousState: FeedState<Value>) => void): (() => void) => {
     const unsubscribe = this.store.subscribe(listener);
     this.subscribers += 1;
     if (!this.stopListening) {
@@ -51,6 +53,7 @@ export class Feed<Value> {
   };
 
   readonly restart = (): void => {
+    clearTimeout(this.retryTimer);
     this.stopListening?.();
     if (this.getState().status === 'failed') this.store.setState({ status: 'waiting' });
     this.stopListening = this.source.listen({
@@ -60,12 +63,17 @@ export class Feed<Value> {
         this.save(value, updatedAt);
       },
       unconfirmed: () => this.store.setState({ status: 'unreachable' }),
-      error: (error) => this.store.setState({ status: 'failed', error }),
+      error: (error) => {
+        // Firestore never resumes a listener after an error, and the alert listeners have no "Try again" button.
+        this.retryTimer = setTimeout(this.restart, RETRY_DELAY_MS);
+        this.store.setState({ status: 'failed', error });
+      },
     });
   };
 
   private stopIfUnused(): void {
     if (this.subscribers > 0) return;
+    clearTimeout(this.retryTimer);
     this.stopListening?.();
     this.stopListening = undefined;
     this.save.flush();

@@ -1,9 +1,11 @@
 import {
   collection,
   doc,
+  getDocFromServer,
   serverTimestamp,
   setDoc,
   type DocumentData,
+  type DocumentReference,
   type FieldValue,
   type Timestamp,
 } from 'firebase/firestore';
@@ -32,10 +34,20 @@ export async function submitChange({ db, uid, orgId }: Member, action: Action): 
   // Listening starts first, so that the answer needs no round trip of its own.
   const [answer] = await Promise.all([
     firstValue(listenToDocument<Change>(db, 'changes', ref.id), isSettled, listening.signal),
-    setDoc(ref, request),
+    createChangeDocument(ref, request),
   ]).finally(() => listening.abort());
   if (answer?.status === 'refused') throw new Problem(answer.reason ?? 'The change was refused', answer.field);
   return ref.id;
+}
+
+async function createChangeDocument(ref: DocumentReference, request: Change<FieldValue>): Promise<void> {
+  try {
+    await setDoc(ref, request);
+  } catch (error) {
+    // If an acknowledgement is lost, the SDK resends the committed write, and the rules deny it as an update.
+    const snapshot = await getDocFromServer(ref);
+    if (!snapshot.exists()) throw error;
+  }
 }
 
 /** Applied changes, newest first: one trip's, or with no trip the whole organisation's, which only admins may read. */

@@ -1,6 +1,7 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 import type { UserProfile } from '../../domain/accounts/profile';
+import { subscribeToNetwork } from '../device/network';
 import type { PushChannel } from '../device/pushChannel';
 import type { Client, Member } from '../firebase/client';
 import { isDenied } from '../firebase/problems';
@@ -8,6 +9,7 @@ import { cachedUser, clearAllCaches, OfflineCache } from '../live/cache';
 import { Feeds, type FeedState } from '../live/feed';
 import { ownProfile } from '../services/accounts';
 import { watchConnection } from './connection';
+import { startAutoReconnect } from './reconnection';
 
 export interface SignedIn {
   member: Member;
@@ -27,33 +29,39 @@ export const session = createStore<SessionState>(() => ({ starting: true, user: 
 
 /** Keeps `session` in step with Auth and with the user's profile. */
 export function startSession(client: Client, push: PushChannel | null): () => void {
-  let current: { uid: string; stop: () => void } | undefined;
+  let current: { uid: string | undefined; stop: () => void } | undefined;
   let authHasAnswered = false;
 
-  const follow = (uid: string | undefined): void => {
-    if (uid && uid === current?.uid) return;
-    if (current) {
-      current.stop();
+  function switchUser(uid: string | undefined): void {
+    if (current && uid === current.uid) return;
+    current?.stop();
+    if (current?.uid) {
       session.setState({ user: null });
       void clearAllCaches();
-      // The token may still be on the profile if the device is offline, so it must stop working here.
-      push?.unregister().catch(() => undefined);
     }
-    current = uid ? { uid, stop: followProfile(client, uid) } : undefined;
+    current = { uid, stop: uid ? followProfile(client, uid) : keepPushUnregistered(push) };
     if (!uid) session.setState({ starting: false });
-  };
+  }
 
   // Auth answers only after a call to its server, which on a poor connection takes up to a minute.
-  void cachedUser().then((uid) => uid && !authHasAnswered && follow(uid));
+  void cachedUser().then((uid) => uid && !authHasAnswered && switchUser(uid));
   const stopAuth = onAuthStateChanged(client.auth, (user) => {
     authHasAnswered = true;
-    follow(user?.uid);
+    switchUser(user?.uid);
   });
   return () => {
     authHasAnswered = true;
     stopAuth();
     current?.stop();
   };
+}
+
+/**
+ * An offline sign-out leaves `push_token` on the profile, so the device must invalidate it. On Android that needs a
+ * connection, so it is repeated on every network change until a user signs in.
+ */
+function keepPushUnregistered(push: PushChannel | null): () => void {
+  return subscribeToNetwork(() => void push?.unregister().catch(() => undefined));
 }
 
 function followProfile(client: Client, uid: string): () => void {
@@ -72,10 +80,12 @@ function followProfile(client: Client, uid: string): () => void {
         session.setState({ starting: false, endedByServer: false, user: { member, profile, feeds } });
     }
   });
-  const stopWatching = watchConnection(client.db, feed);
+  const stopWatching = watchConnection(feed);
+  const stopAutoReconnect = startAutoReconnect(client.db, feed);
   return () => {
     cache.close();
     stopFeed();
     stopWatching();
+    stopAutoReconnect();
   };
 }

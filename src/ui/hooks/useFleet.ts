@@ -2,7 +2,7 @@ import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { firstValue } from '../../data/live/source';
 import { ownProfile } from '../../data/services/accounts';
 import { fleet, type Fleet } from '../../data/services/trackers';
-import { reconnect } from '../../data/session/connection';
+import { reconnectFirestore } from '../../data/session/reconnection';
 import { Problem } from '../../domain/problem';
 import { SECOND } from '../../domain/units/time';
 import { useLive, type Live } from './useLive';
@@ -23,7 +23,7 @@ export function useRefresh(): Refresh {
   const { member } = useUser();
   const { progress, run } = useTask();
   const refresh = async (): Promise<void> => {
-    await reconnect(member.db);
+    await reconnectFirestore(member.db);
     await withTimeout(() => firstValue(ownProfile(member, member.uid).listen), 8 * SECOND).catch(() => {
       throw new Problem('The server is out of reach');
     });

@@ -6,7 +6,7 @@ import type { Tracker } from '../../../domain/trackers/tracker';
 import { TRIP_STATE_LABELS, type Trip, type TripOutline } from '../../../domain/trips/trip';
 import { formatRange } from '../../../domain/units/temperature';
 import { useNow } from '../../hooks/useNow';
-import { useUnit } from '../../hooks/useSession';
+import { useOffline, useUnit } from '../../hooks/useSession';
 import { Badge } from '../../primitives/Badge';
 import { Card } from '../../primitives/Card';
 import { Column, Row } from '../../primitives/Stack';
@@ -24,12 +24,15 @@ interface Props {
   record: Trip | null | undefined;
   /** Missing for an earlier trip, of which the tracker's present state says nothing. */
   tracker: Tracker | undefined;
+  /** False while `tracker` comes from the cache or predates a reconnect. */
+  isConfirmed: boolean;
 }
 
-export function TripHero({ trip, record, tracker }: Props): ReactNode {
+export function TripHero({ trip, record, tracker, isConfirmed }: Props): ReactNode {
   const palette = usePalette();
   const unit = useUnit();
   const now = useNow();
+  const isOffline = useOffline();
   const live = trip?.state === 'closed' ? undefined : tracker;
   const condition = live && conditionOf(live, now);
   const { tone } = CONDITION_LOOKS[condition?.kind ?? 'closed'];
@@ -64,6 +67,7 @@ export function TripHero({ trip, record, tracker }: Props): ReactNode {
           trip && <Badge tone="muted" label={`${TRIP_STATE_LABELS[trip.state]} trip`} />
         )}
         {tracker?.alerts_suspended && <Badge tone="warning" label="Alerts suspended" />}
+        {!isConfirmed && !isOffline && <Badge tone="muted" label="Updating…" />}
       </Row>
       {tracker && <LiveNotes tracker={tracker} />}
     </Card>

@@ -64,7 +64,7 @@ export function TrackerDetailScreen({ route, navigation }: ScreenProps<'TrackerD
       {tracker || trip ? (
         <>
           <Bar>
-            <TripHero trip={trip} record={record.value} tracker={tracker} />
+            <TripHero trip={trip} record={record.value} tracker={tracker} isConfirmed={fleet.confirmed} />
             {trip?.state === 'closed' && <TripButtons trip={trip} />}
           </Bar>
           <DetailTabs
