@@ -8,7 +8,13 @@ import { strToU8, zipSync, type Zippable } from 'fflate';
 import sharp from 'sharp';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
-import { DEEPEST_TILE_ZOOM, TILE_INDEX_FILE, tileName, type TileIndex } from '../src/domain/geography/tiles';
+import {
+  DEEPEST_TILE_ZOOM,
+  TILE_INDEX_FILE,
+  TILE_SIZE_PX,
+  tileName,
+  type TileIndex,
+} from '../src/domain/geography/tiles';
 import type { TownRow } from '../src/domain/geography/towns';
 import { roundTo } from '../src/domain/units/temperature';
 import { PALETTES, type Palette } from '../src/ui/theme/palette';
@@ -17,7 +23,6 @@ import { runCommand } from './command';
 type World = Topology<Record<'land' | 'lakes' | 'countries' | 'subunits', GeometryCollection>>;
 
 // Shown at 256 points, so twice that stays sharp on a phone.
-const TILE_PIXELS = 512;
 const SMALLEST_TOWN = 5_000;
 const DISTRICT_OF_A_TOWN = 'PPLX';
 
@@ -35,13 +40,13 @@ async function drawTiles(world: World, colours: Palette['map']): Promise<Zippabl
     { shape: between(subunits), colour: colours.border, lineWidth: 0.6 },
     { shape: between(countries), colour: colours.border, lineWidth: 1.6 },
   ];
-  const context = createCanvas(TILE_PIXELS, TILE_PIXELS).getContext('2d');
+  const context = createCanvas(TILE_SIZE_PX, TILE_SIZE_PX).getContext('2d');
   context.lineJoin = 'round';
   const files: Zippable = {};
   const index: TileIndex = {};
 
   for (const zoom of range(DEEPEST_TILE_ZOOM + 1)) {
-    const size = TILE_PIXELS * 2 ** zoom;
+    const size = TILE_SIZE_PX * 2 ** zoom;
     const project = geoPath(
       geoMercator()
         .scale(size / (2 * Math.PI))
@@ -49,7 +54,7 @@ async function drawTiles(world: World, colours: Palette['map']): Promise<Zippabl
     );
     const paths = layers.map((layer) => ({ ...layer, path: new Path2D(project(layer.shape) ?? '') }));
     for (const [x, y] of cross(range(2 ** zoom), range(2 ** zoom))) {
-      context.setTransform(1, 0, 0, 1, -x * TILE_PIXELS, -y * TILE_PIXELS);
+      context.setTransform(1, 0, 0, 1, -x * TILE_SIZE_PX, -y * TILE_SIZE_PX);
       context.clearRect(0, 0, size, size);
       context.fillStyle = colours.sea;
       context.fillRect(0, 0, size, size);
@@ -58,10 +63,10 @@ async function drawTiles(world: World, colours: Palette['map']): Promise<Zippabl
         if (lineWidth > 0) context.stroke(path);
         else context.fill(path);
       }
-      const pixels = Buffer.from(context.getImageData(0, 0, TILE_PIXELS, TILE_PIXELS).data.buffer);
+      const pixels = Buffer.from(context.getImageData(0, 0, TILE_SIZE_PX, TILE_SIZE_PX).data.buffer);
       const picture = hash('sha1', pixels).slice(0, 10);
       index[tileName(zoom, x, y)] = picture;
-      const raw = { width: TILE_PIXELS, height: TILE_PIXELS, channels: 4 } as const;
+      const raw = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } as const;
       files[picture] ??= [
         await sharp(pixels, { raw }).png({ colours: 16, dither: 0, effort: 3, compressionLevel: 9 }).toBuffer(),
         { level: 0 },

@@ -45,3 +45,9 @@ test('marks the latest position with a longitude in the range -180 to 180', () =
 test('labels the towns in the viewport', () => {
   expect(screen.UNSAFE_queryAllByType(TownLabel).length).toBeGreaterThan(0);
 });
+
+test('declares the pixel size of the bundled tiles', async () => {
+  const bytes = await new File('file:///cache/tiles-dark-hash/0-0-0.png').bytes();
+  const pngWidth = Buffer.from(bytes).readUInt32BE(16);
+  expect(getAllProps('UrlTile')[0].tileSize).toBe(pngWidth);
+});

@@ -4,9 +4,11 @@ import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { openInMaps } from '../../src/data/device/location';
 import { MomentField } from '../../src/ui/components/shipments/MomentField';
+import { renderDialog } from './support/dialog';
 import { getAllProps, pressButton } from './support/queries';
 import { RangeForm } from './support/RangeForm';
 import { renderPacificRoute } from './support/routeMap';
+import { pushOtherScreen } from './support/TestScreen';
 
 test.each(['Minimum (°C)', 'Maximum (°C)'])('%s uses the signed numeric keyboard', (label) => {
   render(<RangeForm />);
@@ -36,4 +38,16 @@ test('coordinates replace the map when there is no Google Maps key', async () =>
   await renderPacificRoute({ hasAndroidMapKey: false });
   expect(getAllProps('MapView')).toEqual([]);
   expect(screen.getByText('50.0000, -170.0000')).toBeOnTheScreen();
+});
+
+test('the map unmounts while its screen is not focused', async () => {
+  await renderPacificRoute();
+  pushOtherScreen();
+  expect(getAllProps('MapView')).toEqual([]);
+});
+
+test('a dialog resolves as soon as it is answered', async () => {
+  const onResolved = renderDialog();
+  await pressButton('Delete');
+  expect(onResolved).toHaveBeenCalledWith(true);
 });

@@ -1,9 +1,10 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking, Modal } from 'react-native';
 import { openInMaps } from '../../src/data/device/location';
 import { MomentField } from '../../src/ui/components/shipments/MomentField';
-import { getAllProps } from './support/queries';
+import { renderDialog } from './support/dialog';
+import { getAllProps, pressButton } from './support/queries';
 import { RangeForm } from './support/RangeForm';
 import { renderPacificRoute } from './support/routeMap';
 
@@ -28,4 +29,12 @@ test('openInMaps opens Apple Maps', async () => {
 test('the map renders without a Google Maps key', async () => {
   await renderPacificRoute({ hasAndroidMapKey: false });
   expect(getAllProps('MapView')).toMatchObject([{ mapType: 'standard' }]);
+});
+
+test('a dialog resolves only after its modal is dismissed', async () => {
+  const onResolved = renderDialog();
+  await pressButton('Delete');
+  expect(onResolved).not.toHaveBeenCalled();
+  await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
+  expect(onResolved).toHaveBeenCalledWith(true);
 });

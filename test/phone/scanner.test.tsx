@@ -3,10 +3,11 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { SerialField } from '../../src/ui/components/scanning/SerialField';
 import { getAllProps, pressButton } from './support/queries';
+import { TestScreen } from './support/TestScreen';
 
 async function openScanner({ granted, ...fieldProps }) {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
-  render(<SerialField label="Serial" {...fieldProps} />);
+  render(<SerialField label="Serial" {...fieldProps} />, { wrapper: TestScreen });
   await pressButton('Scan barcode');
   return getAllProps('CameraView')[0];
 }

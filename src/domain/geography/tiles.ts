@@ -1,5 +1,6 @@
 /** The bundled tiles go this far in. Closer views enlarge them. */
 export const DEEPEST_TILE_ZOOM = 6;
+export const TILE_SIZE_PX = 512;
 
 export function tileName(zoom: number | string, x: number | string, y: number | string): string {
   return `${zoom}-${x}-${y}.png`;

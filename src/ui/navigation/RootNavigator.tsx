@@ -21,6 +21,8 @@ import { MainTabs } from './MainTabs';
 import type { RootRoutes } from './routes';
 
 const { Navigator, Screen } = createNativeStackNavigator<RootRoutes>();
+// iOS 26 enables the full-screen back gesture by default, which would cancel a drag across the graph.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const DOCUMENT_TITLE = { formatter: (): string => 'Coldwake' };
 
 /** Only the screens that the profile allows exist, so a demotion closes the others at once. */
@@ -51,7 +53,7 @@ export function RootNavigator({ profile }: { profile: UserProfile | undefined })
       linking={useMemo(() => linkingFrom(home), [home])}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Navigator screenOptions={{ headerShown: false }}>
+      <Navigator screenOptions={SCREEN_OPTIONS}>
         {home === 'Welcome' && (
           <>
             <Screen name="Welcome" component={WelcomeScreen} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/useTheme';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export function FieldFrame({
   labelHidden,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.frame}>
       {!labelHidden && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { CircleAlertIcon, type IconShape } from '../theme/icons';
 import { RADIUS, SPACE } from '../theme/metrics';
 import type { Tone } from '../theme/palette';
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function Notice({ text, tone = 'warning', icon = CircleAlertIcon }: Props): ReactNode {
+  useAnnouncement(text);
   if (!text) return null;
   return (
     <Card role="alert" tone={tone} style={styles.notice}>

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import Constants from 'expo-constants';
 import { File } from 'expo-file-system';
@@ -7,6 +7,7 @@ import { loadTiles } from '../../../src/data/map/tiles';
 import { loadTowns } from '../../../src/data/map/towns';
 import { RouteMap } from '../../../src/ui/components/map/RouteMap';
 import { CONDITION_LOOKS } from '../../../src/ui/theme/looks';
+import { TestScreen } from './TestScreen';
 
 const PLAN = {
   origin_lat: 35.45,
@@ -39,6 +40,10 @@ export async function renderPacificRoute({ hasAndroidMapKey = true } = {}) {
   await loadTiles('dark');
   mockMapAsset('towns');
   await loadTowns();
-  render(<RouteMap plan={PLAN} route={ROUTE} look={CONDITION_LOOKS.too_warm} />);
-  await act(async () => screen.root.props.onLayout?.({ nativeEvent: { layout: { width: 350, height: 400 } } }));
+  render(<RouteMap plan={PLAN} route={ROUTE} look={CONDITION_LOOKS.too_warm} />, { wrapper: TestScreen });
+  const attribution = screen.queryByText(/Natural Earth/);
+  await act(async () => {
+    // The event bubbles to the map card, which renders the map once it has a size.
+    if (attribution) fireEvent(attribution, 'layout', { nativeEvent: { layout: { width: 350, height: 400 } } });
+  });
 }

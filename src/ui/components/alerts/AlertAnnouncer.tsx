@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import type { Alert, PushTarget } from '../../../domain/alerts/alert';
 import { announce } from '../../../domain/alerts/wording';
@@ -6,6 +5,7 @@ import { useNewAlerts } from '../../hooks/useAlerts';
 import { usePushRegistration } from '../../hooks/usePush';
 import { useUser } from '../../hooks/useSession';
 import { showToast } from '../../hooks/useToast';
+import { useOpenTrackerDetail } from '../../navigation/useOpenTrackerDetail';
 import { BellRingIcon } from '../../theme/icons';
 import { ALERT_LOOKS, type Look } from '../../theme/looks';
 
@@ -17,13 +17,13 @@ interface Message {
 
 /** Shows each new alert over whatever screen is open, once, whether the database or a push brings it first. */
 export function AlertAnnouncer(): null {
-  const { navigate } = useNavigation();
+  const openTrackerDetail = useOpenTrackerDetail();
   const { profile } = useUser();
   const shown = useRef(new Set<string>());
 
   const onTap = useCallback(
-    ({ serial, trip_id }: PushTarget) => navigate('TrackerDetail', { serial, tripId: trip_id, screen: 'TripAlerts' }),
-    [navigate],
+    ({ serial, trip_id }: PushTarget) => openTrackerDetail({ serial, tripId: trip_id, screen: 'TripAlerts' }),
+    [openTrackerDetail],
   );
   const onMessage = useCallback(
     ({ title, body, target }: Message, look: Look = { icon: BellRingIcon, tone: 'warning' }) => {

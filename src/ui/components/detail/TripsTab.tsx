@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Trip } from '../../../domain/trips/trip';
 import type { LivePages } from '../../hooks/useLive';
+import { useOpenTrackerDetail } from '../../navigation/useOpenTrackerDetail';
 import { Card } from '../../primitives/Card';
 import { EmptyState } from '../../primitives/EmptyState';
 import { TimelineItem } from '../../primitives/Timeline';
@@ -20,10 +20,9 @@ export function TripsTab({
   pages: LivePages<Trip>;
   shownTripId: string | undefined;
 }): ReactNode {
-  const { navigate } = useNavigation();
+  const openTrackerDetail = useOpenTrackerDetail();
   const { accent } = usePalette();
-  const open = ({ id, tracker_id: serial }: Trip): void =>
-    navigate('TrackerDetail', { serial, tripId: id, screen: 'TripMap' });
+  const open = ({ id, tracker_id: serial }: Trip): void => openTrackerDetail({ serial, tripId: id, screen: 'TripMap' });
   return (
     <PagedList
       joined

@@ -1,9 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polyline, UrlTile, type LatLng, type Region } from 'react-native-maps';
 import { wrapped, type Position } from '../../../domain/geography/position';
-import { DEEPEST_TILE_ZOOM, tileName } from '../../../domain/geography/tiles';
+import { DEEPEST_TILE_ZOOM, TILE_SIZE_PX, tileName } from '../../../domain/geography/tiles';
 import { centreOf, splitAtAntimeridian, type Bounds } from '../../../domain/geography/viewport';
 import { withOpacity } from '../../theme/palette';
 import { usePalette, useScheme } from '../../theme/useTheme';
@@ -26,9 +27,13 @@ export function MapCanvas({
   onPress,
 }: MapCanvasProps): ReactNode {
   const palette = usePalette();
+  const scheme = useScheme();
   const map = useRef<MapView>(null);
   useEffect(() => map.current?.animateToRegion(regionOf(frame)), [frame]);
   const tiles = tileAddress?.(tileName('{z}', '{x}', '{y}'));
+  const isScreenFocused = useIsFocused();
+  // When a detached Android map is reattached, its polylines revert to their initial coordinates. Remounting avoids that.
+  if (Platform.OS === 'android' && !isScreenFocused) return null;
 
   return (
     <MapView
@@ -36,7 +41,7 @@ export function MapCanvas({
       style={StyleSheet.absoluteFill}
       initialRegion={regionOf(frame)}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
-      userInterfaceStyle={useScheme()}
+      userInterfaceStyle={scheme}
       maxZoomLevel={CLOSEST_ZOOM}
       rotateEnabled={false}
       pitchEnabled={false}
@@ -50,6 +55,7 @@ export function MapCanvas({
           key={tiles}
           urlTemplate={tiles}
           maximumNativeZ={DEEPEST_TILE_ZOOM}
+          tileSize={TILE_SIZE_PX}
           shouldReplaceMapContent
           zIndex={-1}
         />

@@ -3,7 +3,8 @@ import type { Position } from '../../../domain/geography/position';
 import type { Bounds } from '../../../domain/geography/viewport';
 import type { Tone } from '../../theme/palette';
 
-export const CLOSEST_ZOOM = 16;
+// react-native-maps crops a zoom 6 tile by whole pixels, so the crop is empty from zoom 16.
+export const CLOSEST_ZOOM = 14;
 export const ROUTE_WIDTH = 4;
 export const FENCE_OPACITY = 0.15;
 

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
-import { useDialog } from '../../hooks/useDialog';
+import { useState, type ReactNode } from 'react';
+import { Modal, Platform, View } from 'react-native';
+import { useDialog, type Question } from '../../hooks/useDialog';
 import { Button } from '../../primitives/Button';
 import { IconTile } from '../../primitives/Icon';
 import { Column, Row } from '../../primitives/Stack';
@@ -9,30 +9,43 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { makeStyles } from '../../theme/useTheme';
 
 export function DialogView(): ReactNode {
-  const styles = useStyles();
   const { asked } = useDialog();
-  if (!asked) return null;
+  return asked && <ConfirmDialog question={asked} onAnswer={asked.answer} />;
+}
+
+interface ConfirmDialogProps {
+  question: Question;
+  onAnswer: (confirmed: boolean) => void;
+}
+
+function ConfirmDialog({ question, onAnswer }: ConfirmDialogProps): ReactNode {
+  const styles = useStyles();
+  const [pendingAnswer, setPendingAnswer] = useState<boolean | null>(null);
+  // iOS cannot dismiss a sheet while this modal is presented on it, so `onAnswer` waits for `onDismiss` there.
+  const submitAnswer = Platform.OS === 'ios' ? setPendingAnswer : onAnswer;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={asked.title}
-      onRequestClose={() => asked.answer(false)}
+      visible={pendingAnswer === null}
+      onDismiss={() => onAnswer(pendingAnswer === true)}
+      aria-label={question.title}
+      onRequestClose={() => submitAnswer(false)}
     >
       <View style={styles.scrim}>
         <Column gap="md" align="center" style={styles.dialog}>
-          <IconTile shape={asked.icon} tone="danger" size={64} />
+          <IconTile shape={question.icon} tone="danger" size={64} />
           <Text role="heading" variant="subheading" centred>
-            {asked.title}
+            {question.title}
           </Text>
           <Text variant="lead" tone="secondary" centred>
-            {asked.message}
+            {question.message}
           </Text>
           <Row style={styles.buttons}>
-            <Button fill variant="ghost" label="Cancel" onPress={() => asked.answer(false)} />
-            <Button fill variant="danger" label={asked.confirmLabel} onPress={() => asked.answer(true)} />
+            <Button fill variant="ghost" label="Cancel" onPress={() => submitAnswer(false)} />
+            <Button fill variant="danger" label={question.confirmLabel} onPress={() => submitAnswer(true)} />
           </Row>
         </Column>
       </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatClock, formatDate, formatDay } from '../../../domain/units/clock';
 import type { Millis } from '../../../domain/units/time';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useSession';
 import { Icon } from '../../primitives/Icon';
@@ -13,7 +14,9 @@ import { makeStyles } from '../../theme/useTheme';
 export function OfflineBanner({ updatedAt }: { updatedAt: Millis | null }): ReactNode {
   const styles = useStyles();
   const now = useNow();
-  if (!useOffline()) return null;
+  const isOffline = useOffline();
+  useAnnouncement(isOffline && 'Offline');
+  if (!isOffline) return null;
   const day = updatedAt && formatDate(updatedAt) !== formatDate(now) ? ` on ${formatDay(updatedAt)}` : '';
   return (
     <Row role="status" style={styles.strip}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -25,14 +26,19 @@ interface Props {
 export function Sheet({ title, onClose, tall, sticky, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const isDialogOpen = useDialog(({ asked }) => asked !== null);
+  const isScreenFocused = useIsFocused();
+  // A tapped alert pushes a screen while the sheet is open, and a native modal would stay above that screen.
+  if (!isScreenFocused) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
-      aria-hidden={useDialog(({ asked }) => asked !== null)}
+      aria-hidden={isDialogOpen}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + SPACE.xl }]}>

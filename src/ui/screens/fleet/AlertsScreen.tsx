@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactNode } from 'react';
 import { ALERT_TYPES, type AlertFilter } from '../../../domain/alerts/alert';
@@ -9,8 +8,9 @@ import { AlertList } from '../../components/alerts/AlertList';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { Bar, TabScreen } from '../../components/shell/Screen';
 import { useAlerts, useBulkAcknowledgement, useUnacknowledgedCount } from '../../hooks/useAlerts';
-import { useHasRole } from '../../hooks/useSession';
+import { useHasRole, useOffline } from '../../hooks/useSession';
 import { whenConnected } from '../../hooks/useTask';
+import { useOpenTrackerDetail } from '../../navigation/useOpenTrackerDetail';
 import { Button } from '../../primitives/Button';
 import { Chip, ChipRow } from '../../primitives/Chip';
 import { EmptyState } from '../../primitives/EmptyState';
@@ -20,14 +20,16 @@ import { BellIcon, CheckCheckIcon, SearchXIcon } from '../../theme/icons';
 const EVERY_ALERT: AlertFilter = { types: [], unacknowledgedOnly: false };
 
 export function AlertsScreen(): ReactNode {
-  const { navigate } = useNavigation();
+  const openTrackerDetail = useOpenTrackerDetail();
   const [filter, setFilter] = useState(EVERY_ALERT);
   const alerts = useAlerts(filter);
   const waiting = useUnacknowledgedCount();
   const isOperator = useHasRole('operator');
   const { newestKnown, acknowledgeAll } = useBulkAcknowledgement();
   const [seenUntil, setSeenUntil] = useState<Millis | null>(null);
+  const isOffline = useOffline();
   const { types, unacknowledgedOnly } = filter;
+  const summary = waiting ? `${waiting} not yet acknowledged` : 'Newest first';
 
   const empty =
     types.length > 0 || unacknowledgedOnly ? (
@@ -41,7 +43,7 @@ export function AlertsScreen(): ReactNode {
   return (
     <TabScreen
       title="Alerts"
-      subtitle={waiting ? `${waiting} not yet acknowledged` : 'Newest first'}
+      subtitle={alerts.confirmed || isOffline ? summary : 'Updating…'}
       actions={
         isOperator &&
         waiting && (
@@ -75,7 +77,7 @@ export function AlertsScreen(): ReactNode {
       <AlertList
         pages={alerts}
         empty={empty}
-        onPress={({ tracker_id, trip_id }) => navigate('TrackerDetail', { serial: tracker_id, tripId: trip_id })}
+        onPress={({ tracker_id, trip_id }) => openTrackerDetail({ serial: tracker_id, tripId: trip_id })}
       />
       {seenUntil !== null && (
         <AcknowledgeSheet

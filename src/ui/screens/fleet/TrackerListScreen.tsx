@@ -16,6 +16,7 @@ import { useFleet, useRefresh } from '../../hooks/useFleet';
 import { useOrganisationName } from '../../hooks/useOrganisation';
 import { useHasRole, useOffline } from '../../hooks/useSession';
 import { useTrackerList } from '../../hooks/useTrackerList';
+import { useOpenTrackerDetail } from '../../navigation/useOpenTrackerDetail';
 import { Button } from '../../primitives/Button';
 import { EmptyState } from '../../primitives/EmptyState';
 import { IconButton } from '../../primitives/IconButton';
@@ -25,6 +26,7 @@ import { InfoIcon, ListIcon, MapIcon, RefreshCwIcon, SearchXIcon } from '../../t
 
 export function TrackerListScreen(): ReactNode {
   const { navigate } = useNavigation();
+  const openTrackerDetail = useOpenTrackerDetail();
   const fleet = useFleet();
   const refresh = useRefresh();
   const offline = useOffline();
@@ -34,7 +36,7 @@ export function TrackerListScreen(): ReactNode {
   const [filter, setFilter] = useState<TrackerFilterName>('all');
   const [onMap, setOnMap] = useState(false);
   const list = useTrackerList(fleet.value?.trackers, search, filter);
-  const open = useCallback((serial: string) => navigate('TrackerDetail', { serial }), [navigate]);
+  const open = useCallback((serial: string) => openTrackerDetail({ serial }), [openTrackerDetail]);
   const unsaved = (fleet.value?.total ?? 0) - list.all.length;
 
   const showAll = (): void => {
