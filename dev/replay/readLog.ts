@@ -19,6 +19,8 @@ export function readLog(text: string): LogRow[] {
   const [header = [], ...rows] = parse<string[]>(lines.slice(headerAt).join('\n'), { delimiter }).data;
   const columns = header.map((name) => name.trim().toLowerCase().replace(' ', '_'));
   if (!columns.includes('temp_c')) throw new Error(`Line ${headerAt + 1}: the header has no temp_c column`);
+  if (columns.includes('lat') !== columns.includes('lng'))
+    throw new Error(`Line ${headerAt + 1}: the header needs both lat and lng, or neither`);
 
   return rows.flatMap((cells, index) => {
     if (cells.every((cell) => cell.trim() === '')) return [];

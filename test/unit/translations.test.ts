@@ -102,6 +102,10 @@ describe('a recorded log', () => {
     expect(readLog(saved)).toEqual([{ recorded_at: TEN, temp_c: 4.5, lat: null, lng: null }]);
   });
 
+  test('rejects a lat column without a lng column', () => {
+    expect(() => readLog('recorded_at,temp_c,lat,lon\n2027-01-07 10:00,4.5,51,4')).toThrow('both lat and lng');
+  });
+
   test('stops at an ambiguous date, and names the line', () => {
     expect(() => readLog('recorded_at,temp_c\n01/02/2027 10:00,4.5')).toThrow('Line 2: recorded_at "01/02/2027 10:00"');
   });

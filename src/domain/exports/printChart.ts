@@ -14,7 +14,7 @@ export function printChart({ lines, span, trip, excursions }: Report, unit: Temp
     range: trip.shipment,
     ...SIZE,
   });
-  const boxes = [{ ...band, side: 'within_limits' }, ...excursionMarks];
+  const boxes = [...excursionMarks, { ...band, side: 'within' }];
   return html`<svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" role="img" aria-label="Temperature over time">
       ${boxes.map(({ side, x, y, width, height }) => html`<rect class="${side}" x="${x}" y="${y}" width="${width}" height="${height}" />`)}
       ${degreeTicks.map(({ position: y }) => html`<line x1="${plot.x}" x2="${plot.x + plot.width}" y1="${y}" y2="${y}" />`)}

@@ -31,6 +31,7 @@ export const PRINT_STYLE = new Html(`<style>
   svg text { font-size: 10px; fill: #566579; }
   svg line { stroke: #cbd5e1; stroke-dasharray: 3 4; }
   svg rect { fill: currentColor; opacity: 0.14; }
+  svg rect.within { fill: #deebe3; opacity: 1; }
   svg path { fill: none; stroke: #0d6b63; stroke-width: 1.4; stroke-linejoin: round; }
   svg circle { fill: #0d6b63; }
 </style>`);

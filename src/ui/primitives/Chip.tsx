@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { IconShape } from '../theme/icons';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
+import { COLUMN, RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
 import { tintOf } from '../theme/palette';
 import { makeStyles } from '../theme/useTheme';
 import { Icon } from './Icon';
@@ -34,13 +34,18 @@ export function Chip({ label, onPress, chosen, icon }: Props): ReactNode {
   );
 }
 
-/** Scrolls sideways, out to the screen's edges. */
+const MAX_WRAPPED_CHIP_COUNT = 12;
+
+/** Scrolls horizontally on a phone. In a wide window it wraps instead, because a mouse cannot swipe. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const isWideWindow = useWindowDimensions().width >= COLUMN.maxWidth;
+  if (isWideWindow && Children.count(children) <= MAX_WRAPPED_CHIP_COUNT)
+    return <View style={styles.wrappedRow}>{children}</View>;
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={isWideWindow}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
@@ -65,5 +70,6 @@ const useStyles = makeStyles((palette) => ({
   },
   chosen: { borderColor: palette.accent, backgroundColor: tintOf(palette, 'accent') },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.gutter },
+  wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   rowContent: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
 }));
