@@ -2,8 +2,10 @@ import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '../../src/domain/units/time';
+
+const SHUTDOWN_TIMEOUT_MS = 5 * SECOND;
 
 export interface Running {
   pid: number;
@@ -16,6 +18,15 @@ interface Launch extends Pick<SpawnOptions, 'cwd'> {
   logFile: string;
   readyWhen: RegExp;
   onLine?: (line: string) => void;
+}
+
+/** Sends `signal` to `pid`, or to its process group if `pid` is negative. Does nothing if the target has exited. */
+export function sendSignal(pid: number, signal: NodeJS.Signals): void {
+  try {
+    process.kill(pid, signal);
+  } catch {
+    // The target has already exited.
+  }
 }
 
 /** Starts a server in a process group of its own, so that stopping it also ends whatever it started. */
@@ -33,14 +44,7 @@ export async function launch(
   await once(child, 'spawn');
   const pid = child.pid as number;
   const ended = once(child, 'exit');
-  const signal = (name: NodeJS.Signals): void => {
-    try {
-      process.kill(-pid, name);
-    } catch {
-      // The whole group has ended already.
-    }
-  };
-  const interrupt = (): void => signal('SIGINT');
+  const interrupt = (): void => sendSignal(-pid, 'SIGINT');
   process.once('exit', interrupt);
 
   const log = createWriteStream(logFile);
@@ -58,8 +62,8 @@ export async function launch(
   const stop = async (): Promise<void> => {
     process.off('exit', interrupt);
     interrupt();
-    await Promise.race([ended, pause(20 * SECOND, null, { ref: false })]);
-    signal('SIGKILL');
+    await Promise.race([ended, sleep(SHUTDOWN_TIMEOUT_MS, null, { ref: false })]);
+    sendSignal(-pid, 'SIGKILL');
   };
   return { pid, ended, stop };
 }
