@@ -1,6 +1,6 @@
 import { formatNumber } from '../units/numbers';
 import { formatTemperature, fromCelsius, type TempUnit } from '../units/temperature';
-import { formatDuration, HOUR, MINUTE, type Millis } from '../units/time';
+import { DAY, formatDuration, HOUR, MINUTE, type Millis } from '../units/time';
 import type { Outlook } from './outlook';
 
 const STEADY_CELSIUS_PER_HOUR = 0.5;
@@ -17,11 +17,13 @@ export function describeOutlook(
   now: Millis,
 ): OutlookWords {
   const when = (time: Millis): string =>
-    inAbout(time - now) + (time < (progress?.arrivesAt ?? 0) ? ', before arrival' : '');
+    formatEstimatedDuration(time - now) + (time < (progress?.arrivesAt ?? 0) ? ', before arrival' : '');
   const crossing =
     trend?.crossing && `Reaches ${formatTemperature(trend.crossing.limit_c, unit)} ${when(trend.crossing.at)}`;
   const arrives =
-    progress?.arrivesAt && progress.arrivesAt > now ? `, arrives ${inAbout(progress.arrivesAt - now)}` : '';
+    progress?.arrivesAt && progress.arrivesAt > now
+      ? `, arrives ${formatEstimatedDuration(progress.arrivesAt - now)}`
+      : '';
   return {
     rate: trend && describeRate(trend.celsiusPerHour, unit),
     warning: allowanceEndsAt === null ? (crossing ?? null) : `Allowance runs out ${when(allowanceEndsAt)}`,
@@ -35,9 +37,14 @@ function describeRate(celsiusPerHour: number, unit: TempUnit): string {
   return `${celsiusPerHour > 0 ? 'Rising' : 'Falling'} ${degrees.toFixed(1)} °${unit}/h`;
 }
 
-/** Rounded as coarsely as an estimate deserves. */
-function inAbout(span: number): string {
-  if (span < 2.5 * MINUTE) return 'about now';
-  const step = span < 2 * HOUR ? 5 * MINUTE : HOUR;
-  return `in about ${formatDuration(Math.round(span / step) * step)}`;
+function formatEstimatedDuration(durationMs: number): string {
+  if (durationMs < 2.5 * MINUTE) return 'about now';
+  const stepMs = getRoundingStep(durationMs);
+  return `in about ${formatDuration(Math.round(durationMs / stepMs) * stepMs)}`;
+}
+
+/** A longer `durationMs` is less certain, so it is rounded more coarsely. */
+function getRoundingStep(durationMs: number): number {
+  if (durationMs < 2 * HOUR) return 5 * MINUTE;
+  return durationMs < 3 * DAY ? HOUR : DAY;
 }
