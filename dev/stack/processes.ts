@@ -44,8 +44,8 @@ export async function launch(
   await once(child, 'spawn');
   const pid = child.pid as number;
   const ended = once(child, 'exit');
-  const interrupt = (): void => sendSignal(-pid, 'SIGINT');
-  process.once('exit', interrupt);
+  const interruptGroup = (): void => sendSignal(-pid, 'SIGINT');
+  process.once('exit', interruptGroup);
 
   const log = createWriteStream(logFile);
   await new Promise<void>((resolve, reject) => {
@@ -60,8 +60,8 @@ export async function launch(
   });
 
   const stop = async (): Promise<void> => {
-    process.off('exit', interrupt);
-    interrupt();
+    process.off('exit', interruptGroup);
+    interruptGroup();
     await Promise.race([ended, sleep(SHUTDOWN_TIMEOUT_MS, null, { ref: false })]);
     sendSignal(-pid, 'SIGKILL');
   };

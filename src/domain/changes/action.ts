@@ -35,7 +35,7 @@ export const actionSchema = z.discriminatedUnion('kind', [
     ...onTrip,
     outcome: z.enum(OUTCOMES),
     reason: note,
-    // These three come from `getDecisionBasis`.
+    // `verdict`, `reading_count` and `minutes_out_of_range` come from `getDecisionBasis`.
     verdict: z.enum(VERDICTS),
     reading_count: z.int(),
     minutes_out_of_range: z.number(),

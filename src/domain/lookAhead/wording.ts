@@ -16,17 +16,18 @@ export function describeOutlook(
   unit: TempUnit,
   now: Millis,
 ): OutlookWords {
-  const when = (time: Millis): string =>
+  const formatEventTime = (time: Millis): string =>
     formatEstimatedDuration(time - now) + (time < (progress?.arrivesAt ?? 0) ? ', before arrival' : '');
   const crossing =
-    trend?.crossing && `Reaches ${formatTemperature(trend.crossing.limit_c, unit)} ${when(trend.crossing.at)}`;
+    trend?.crossing &&
+    `Reaches ${formatTemperature(trend.crossing.limit_c, unit)} ${formatEventTime(trend.crossing.at)}`;
   const arrives =
     progress?.arrivesAt && progress.arrivesAt > now
       ? `, arrives ${formatEstimatedDuration(progress.arrivesAt - now)}`
       : '';
   return {
     rate: trend && describeRate(trend.celsiusPerHour, unit),
-    warning: allowanceEndsAt === null ? (crossing ?? null) : `Allowance runs out ${when(allowanceEndsAt)}`,
+    warning: allowanceEndsAt === null ? (crossing ?? null) : `Allowance runs out ${formatEventTime(allowanceEndsAt)}`,
     arrival: progress && `${formatNumber(progress.kmLeft, progress.kmLeft < 10 ? 1 : 0)} km left${arrives}`,
   };
 }

@@ -22,7 +22,8 @@ export function TripsTab({
 }): ReactNode {
   const openTrackerDetail = useOpenTrackerDetail();
   const { accent } = usePalette();
-  const open = ({ id, tracker_id: serial }: Trip): void => openTrackerDetail({ serial, tripId: id, screen: 'TripMap' });
+  const openTrip = ({ id, tracker_id: serial }: Trip): void =>
+    openTrackerDetail({ serial, tripId: id, screen: 'TripMap' });
   return (
     <PagedList
       joined
@@ -31,7 +32,7 @@ export function TripsTab({
       renderItem={(trip, isLast) => (
         <TimelineItem last={isLast} tone={trip.assessment ? VERDICT_LOOKS[trip.assessment.verdict].tone : 'accent'}>
           <Card style={trip.id === shownTripId && { borderColor: accent }}>
-            <Touchable onPress={() => open(trip)}>
+            <Touchable onPress={() => openTrip(trip)}>
               <TripSummary trip={trip} />
             </Touchable>
             <TripButtons trip={trip} />

@@ -23,13 +23,13 @@ export function AlertsScreen(): ReactNode {
   const openTrackerDetail = useOpenTrackerDetail();
   const [filter, setFilter] = useState(EVERY_ALERT);
   const alerts = useAlerts(filter);
-  const waiting = useUnacknowledgedCount();
+  const unacknowledgedCount = useUnacknowledgedCount();
   const isOperator = useHasRole('operator');
   const { newestKnown, acknowledgeAll } = useBulkAcknowledgement();
   const [seenUntil, setSeenUntil] = useState<Millis | null>(null);
   const isOffline = useOffline();
   const { types, unacknowledgedOnly } = filter;
-  const summary = waiting ? `${waiting} not yet acknowledged` : 'Newest first';
+  const summary = unacknowledgedCount ? `${unacknowledgedCount} not yet acknowledged` : 'Newest first';
 
   const empty =
     types.length > 0 || unacknowledgedOnly ? (
@@ -46,7 +46,7 @@ export function AlertsScreen(): ReactNode {
       subtitle={alerts.confirmed || isOffline ? summary : 'Updating…'}
       actions={
         isOperator &&
-        waiting && (
+        unacknowledgedCount && (
           <IconButton
             icon={CheckCheckIcon}
             tone="accent"

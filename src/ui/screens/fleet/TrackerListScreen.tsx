@@ -36,7 +36,7 @@ export function TrackerListScreen(): ReactNode {
   const [filter, setFilter] = useState<TrackerFilterName>('all');
   const [onMap, setOnMap] = useState(false);
   const list = useTrackerList(fleet.value?.trackers, search, filter);
-  const open = useCallback((serial: string) => openTrackerDetail({ serial }), [openTrackerDetail]);
+  const openTracker = useCallback((serial: string) => openTrackerDetail({ serial }), [openTrackerDetail]);
   const unsaved = (fleet.value?.total ?? 0) - list.all.length;
 
   const showAll = (): void => {
@@ -53,14 +53,14 @@ export function TrackerListScreen(): ReactNode {
         </EmptyState>
       );
     }
-    if (onMap) return <FleetMapPane key={filter + search} entries={list.shown} onPress={open} />;
+    if (onMap) return <FleetMapPane key={filter + search} entries={list.shown} onPress={openTracker} />;
     const summarised = filter === 'all' && search === '' && list.counts.active > 0 && !offline;
     return (
       <TrackerRows
         {...refresh}
         query={filter + search}
         list={list}
-        onPress={open}
+        onPress={openTracker}
         header={summarised ? <AttentionCard counts={list.counts} onPress={() => setFilter('attention')} /> : null}
       />
     );
