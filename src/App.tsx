@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { startSession } from './data/session/session';
+import { OfflineAnnouncer } from './ui/components/shell/OfflineAnnouncer';
 import { Overlays } from './ui/components/shell/Overlays';
 import { useAppearance } from './ui/hooks/useAppearance';
 import { HandedInContext, type HandedIn } from './ui/hooks/useHandedIn';
@@ -28,6 +29,7 @@ export function createApp(handedIn: HandedIn): ComponentType {
           <SignedInContext value={user}>
             {starting ? <StartingScreen /> : <RootNavigator profile={user?.profile} />}
             <Overlays />
+            <OfflineAnnouncer />
           </SignedInContext>
         </HandedInContext>
       </Frame>

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { render } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { connection } from '../../src/data/session/connection';
-import { OfflineBanner } from '../../src/ui/components/shell/OfflineBanner';
+import { OfflineAnnouncer } from '../../src/ui/components/shell/OfflineAnnouncer';
 import { FieldFrame } from '../../src/ui/primitives/FieldFrame';
 import { Notice } from '../../src/ui/primitives/Notice';
 
@@ -16,8 +16,8 @@ test('a field error is announced with its label', () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Name: Enter a name');
 });
 
-test('the offline banner is announced', () => {
+test('the offline state is announced', () => {
   connection.setState({ offline: true });
-  render(<OfflineBanner updatedAt={null} />);
+  render(<OfflineAnnouncer />);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Offline');
 });

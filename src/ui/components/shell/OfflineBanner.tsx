@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatClock, formatDate, formatDay } from '../../../domain/units/clock';
 import type { Millis } from '../../../domain/units/time';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useSession';
 import { Icon } from '../../primitives/Icon';
@@ -14,9 +13,7 @@ import { makeStyles } from '../../theme/useTheme';
 export function OfflineBanner({ updatedAt }: { updatedAt: Millis | null }): ReactNode {
   const styles = useStyles();
   const now = useNow();
-  const isOffline = useOffline();
-  useAnnouncement(isOffline && 'Offline');
-  if (!isOffline) return null;
+  if (!useOffline()) return null;
   const day = updatedAt && formatDate(updatedAt) !== formatDate(now) ? ` on ${formatDay(updatedAt)}` : '';
   return (
     <Row role="status" style={styles.strip}>
