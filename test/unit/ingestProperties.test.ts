@@ -74,6 +74,7 @@ test('any batching, order and repetition stores the same readings and gives the 
       expect(trip.alert_state.out_of_range_ms / 60_000).toBe(figures.minutes_out_of_range);
       const isAllowanceUsed = figures.minutes_out_of_range >= 600;
       expect(trip.alert_state.fired.allowance_used).toBe(isAllowanceUsed);
+      if (isAllowanceUsed) expect(scrambled.types()).toContain('allowance_used');
       expect(tidy.types().filter((type) => type === 'allowance_used')).toHaveLength(isAllowanceUsed ? 1 : 0);
     }),
   );
